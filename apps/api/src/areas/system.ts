@@ -1,0 +1,9 @@
+import { systemRoutes } from "../features/system/routes";
+import { dropLapsedAllowances } from "../platform/allowances";
+import type { Area } from "../platform/area";
+import { dropOldIdempotencyKeys } from "../platform/idempotency";
+
+export const systemArea = {
+  routes: systemRoutes,
+  sweeps: [dropLapsedAllowances, dropOldIdempotencyKeys],
+} satisfies Area;

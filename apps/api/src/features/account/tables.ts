@@ -1,0 +1,38 @@
+import type { Theme } from "@car-auction/contract/account";
+import type { StaffRole } from "@car-auction/contract/base";
+import type { Language } from "@car-auction/rules/vocabulary";
+import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { instant } from "../../platform/database/orm";
+
+export const users = pgTable("users", {
+  id: uuid().primaryKey().defaultRandom(),
+  authSubject: text().notNull().unique(),
+  email: text().notNull().unique(),
+  name: text().notNull().default(""),
+  phone: text().notNull().default(""),
+  language: text().$type<Language>().notNull(),
+  theme: text().$type<Theme>().notNull().default("system"),
+  /** Empty for buyers. */
+  staffRoles: text().array().$type<StaffRole[]>().notNull().default([]),
+  createdAt: instant().notNull(),
+});
+export type UserRow = typeof users.$inferSelect;
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const signInCodes = pgTable("sign_in_codes", {
+  email: text().primaryKey(),
+  codeHash: text().notNull(),
+  tries: integer().notNull(),
+  expiresAt: instant().notNull(),
+});

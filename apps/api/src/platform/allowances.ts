@@ -1,0 +1,41 @@
+import { after, HOUR } from "@car-auction/rules/time";
+import { lt, sql } from "drizzle-orm";
+import type { Context } from "./context";
+import { only } from "./database/orm";
+import type { Sweep } from "./sweeps";
+import { allowances } from "./tables";
+
+export interface Allowance {
+  key: string;
+  limit: number;
+  windowMillis: number;
+}
+
+/** Counts one use, across all servers. Returns when to come back if the limit is passed. */
+export async function spendAllowance(
+  ctx: Context,
+  { key, limit, windowMillis }: Allowance,
+): Promise<Date | null> {
+  const now = ctx.clock.now();
+  const lapsed = sql`${allowances.resetsAt} <= ${now}`;
+  const row = only(
+    await ctx.db
+      .insert(allowances)
+      .values({ key, used: 1, resetsAt: after(now, windowMillis) })
+      .onConflictDoUpdate({
+        target: allowances.key,
+        set: {
+          used: sql`case when ${lapsed} then 1 else ${allowances.used} + 1 end`,
+          resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${allowances.resetsAt} end`,
+        },
+      })
+      .returning(),
+  );
+  return row.used > limit ? row.resetsAt : null;
+}
+
+export const dropLapsedAllowances: Sweep = {
+  name: "drop-lapsed-allowances",
+  everyMillis: HOUR,
+  run: (ctx) => ctx.db.delete(allowances).where(lt(allowances.resetsAt, ctx.clock.now())),
+};

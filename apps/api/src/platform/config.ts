@@ -1,0 +1,67 @@
+import { resolve } from "node:path";
+import { z } from "zod";
+import { StartupError } from "./startup-error";
+
+export type Mode = "demo" | "live";
+
+const optional = z.string().optional();
+const httpUrl = z.url({ protocol: /^https?$/ });
+const list = z.string().transform((value) => value.split(/[\s,]+/).filter(Boolean));
+
+const settingsSchema = z.object({
+  PORT: z.coerce.number().int().min(0).max(65535).default(8787),
+  HOST: z.string().default("127.0.0.1"),
+  PUBLIC_URL: httpUrl.optional(),
+  DATA_DIR: z
+    .string()
+    .default(".data")
+    .transform((path) => resolve(path)),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+
+  // Mail
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: optional,
+
+  // Lot files, photos and recalls
+  LOT_FEED_A_URL: httpUrl.optional(),
+  LOT_FEED_B_URL: httpUrl.optional(),
+  LOT_FEED_MINUTES: z.coerce.number().min(1).default(15),
+  PHOTO_HOSTS: list.default([]),
+  PHOTO_CACHE_MB: z.coerce.number().min(1).default(2048),
+  RECALLS_URL: httpUrl.optional(),
+
+  // Sign-in provider
+  OIDC_ISSUER: httpUrl.optional(),
+  OIDC_CLIENT_ID: optional,
+  OIDC_CLIENT_SECRET: optional,
+
+  // Push
+  APNS_KEY_FILE: optional,
+  APNS_KEY_ID: optional,
+  APNS_TEAM_ID: optional,
+  APNS_TOPIC: optional,
+  APNS_URL: httpUrl.default("https://api.push.apple.com"),
+  FCM_KEY_FILE: optional,
+  FCM_URL: httpUrl.default("https://fcm.googleapis.com"),
+});
+
+export type Config = z.infer<typeof settingsSchema> & { mode: Mode };
+
+const REQUIRED_IN_LIVE = ["PUBLIC_URL", "DATA_DIR", "SMTP_URL", "MAIL_FROM"];
+
+/** The one place that reads the environment. Names every problem at once, and never a value. */
+export function readConfig(mode: Mode, env: NodeJS.ProcessEnv = process.env): Config {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim()));
+  const parsed = settingsSchema.safeParse(given);
+  const problems = [
+    ...(mode === "live" ? REQUIRED_IN_LIVE : [])
+      .filter((name) => !(name in given))
+      .map((name) => `${name}: missing`),
+    ...(parsed.error?.issues ?? []).map((issue) => `${issue.path.join(".")}: ${issue.message}`),
+  ];
+  if (!parsed.success || problems.length > 0) {
+    throw new StartupError(`These settings need attention:\n  ${problems.join("\n  ")}`);
+  }
+  return { ...parsed.data, mode };
+}

@@ -1,0 +1,2 @@
+/** A refusal that the operator can mend. Commands print its message without a stack. */
+export class StartupError extends Error {}

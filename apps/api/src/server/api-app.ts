@@ -1,0 +1,85 @@
+import { contract } from "@car-auction/contract";
+import { LIMITS } from "@car-auction/rules/limits";
+import { getConnInfo } from "@hono/node-server/conninfo";
+import { OpenAPIGenerator } from "@orpc/openapi";
+import { OpenAPIHandler } from "@orpc/openapi/fetch";
+import { ZodToJsonSchemaConverter } from "@orpc/zod/zod4";
+import { Hono, type MiddlewareHandler } from "hono";
+import { bodyLimit } from "hono/body-limit";
+import { areas, router } from "../areas";
+import type { Context } from "../platform/context";
+import { type Refusal, refusal, toRefusal } from "../platform/errors";
+
+const MULTIPART_OVERHEAD = 64 * 1024;
+
+function limitBodyTo(maxSize: number): MiddlewareHandler {
+  return bodyLimit({
+    maxSize,
+    onError: () => {
+      throw refusal("BODY_TOO_LARGE", { limitKb: maxSize / 1024 });
+    },
+  });
+}
+
+function describeApi(): Promise<object> {
+  return new OpenAPIGenerator({ schemaConverters: [new ZodToJsonSchemaConverter()] }).generate(
+    contract,
+    {
+      info: { title: "Car Auction API", version: "1" },
+      servers: [{ url: "/api" }],
+      security: [{ bearer: [] }],
+      components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
+    },
+  );
+}
+
+/** Everything under `/api`. */
+export function createApiApp(ctx: Context): Hono {
+  const answerFor = (err: unknown): Refusal => {
+    const answer = toRefusal(err);
+    if (answer.status >= 500) ctx.log.error({ err }, "request failed");
+    return answer;
+  };
+  const handler = new OpenAPIHandler(router, {
+    interceptors: [
+      ({ next }) =>
+        next().catch((error) => {
+          throw answerFor(error);
+        }),
+    ],
+  });
+  const limitJson = limitBodyTo(LIMITS.jsonBytes);
+  const limitUpload = limitBodyTo(LIMITS.pdfBytes + MULTIPART_OVERHEAD);
+  let document: Promise<object> | undefined;
+
+  const app = new Hono();
+  app.onError((error) => {
+    const answer = answerFor(error);
+    return Response.json(answer.toJSON(), { status: answer.status });
+  });
+  app.get("/openapi.json", async (c) => {
+    document ??= describeApi();
+    return c.json(await document);
+  });
+  for (const area of areas) area.http?.(app, ctx);
+
+  app.on(["POST", "PUT", "PATCH", "DELETE"], "*", (c, next) =>
+    (c.req.header("content-type")?.startsWith("multipart/") ? limitUpload : limitJson)(c, next),
+  );
+  app.all("*", async (c) => {
+    const replyHeaders = new Headers({ "cache-control": "no-store" });
+    const { response } = await handler.handle(c.req.raw, {
+      prefix: "/api",
+      context: {
+        ctx,
+        headers: c.req.raw.headers,
+        replyHeaders,
+        clientAddress: getConnInfo(c).remote.address ?? "",
+      },
+    });
+    if (!response) throw refusal("NOT_FOUND");
+    for (const [name, value] of replyHeaders) response.headers.append(name, value);
+    return response;
+  });
+  return app;
+}

@@ -1,0 +1,5 @@
+export const bidsContract = {};
+
+export const bidsStaffContract = {};
+
+export const bidsErrors = {} as const;

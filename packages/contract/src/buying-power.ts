@@ -1,0 +1,5 @@
+export const buyingPowerContract = {};
+
+export const buyingPowerStaffContract = {};
+
+export const buyingPowerErrors = {} as const;

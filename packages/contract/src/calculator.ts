@@ -1,0 +1,5 @@
+export const calculatorContract = {};
+
+export const calculatorStaffContract = {};
+
+export const calculatorErrors = {} as const;

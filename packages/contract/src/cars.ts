@@ -1,0 +1,5 @@
+export const carsContract = {};
+
+export const carsStaffContract = {};
+
+export const carsErrors = {} as const;

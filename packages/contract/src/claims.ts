@@ -1,0 +1,5 @@
+export const claimsContract = {};
+
+export const claimsStaffContract = {};
+
+export const claimsErrors = {} as const;

@@ -1,0 +1,5 @@
+export const importsContract = {};
+
+export const importsStaffContract = {};
+
+export const importsErrors = {} as const;

@@ -1,0 +1,5 @@
+export const mediaContract = {};
+
+export const mediaStaffContract = {};
+
+export const mediaErrors = {} as const;

@@ -1,0 +1,5 @@
+export const officeContract = {};
+
+export const officeStaffContract = {};
+
+export const officeErrors = {} as const;

@@ -1,0 +1,5 @@
+export const reportsContract = {};
+
+export const reportsStaffContract = {};
+
+export const reportsErrors = {} as const;

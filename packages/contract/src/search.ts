@@ -1,0 +1,5 @@
+export const searchContract = {};
+
+export const searchStaffContract = {};
+
+export const searchErrors = {} as const;

@@ -1,0 +1,5 @@
+export const settingsContract = {};
+
+export const settingsStaffContract = {};
+
+export const settingsErrors = {} as const;

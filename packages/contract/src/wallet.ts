@@ -1,0 +1,5 @@
+export const walletContract = {};
+
+export const walletStaffContract = {};
+
+export const walletErrors = {} as const;

@@ -1,0 +1,5 @@
+export const watchlistContract = {};
+
+export const watchlistStaffContract = {};
+
+export const watchlistErrors = {} as const;
