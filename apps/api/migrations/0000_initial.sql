@@ -67,6 +67,7 @@ CREATE TABLE "lots" (
 	"color" text,
 	"run_condition" text NOT NULL,
 	"has_keys" boolean,
+	"photo_source" jsonb,
 	"photo_count" integer NOT NULL,
 	"is_sample" boolean NOT NULL,
 	"listed_at" timestamp (3) with time zone NOT NULL,
@@ -89,6 +90,15 @@ CREATE TABLE "notifications" (
 	"once_key" text,
 	"read" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cached_recalls" (
+	"make" text NOT NULL,
+	"model" text NOT NULL,
+	"year" integer NOT NULL,
+	"recalls" jsonb NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "cached_recalls_make_model_year_pk" PRIMARY KEY("make","model","year")
 );
 --> statement-breakpoint
 CREATE TABLE "allowances" (

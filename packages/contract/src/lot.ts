@@ -50,7 +50,7 @@ export const lotSchema = z.object({
   color: z.enum(COLORS).nullable(),
   runCondition: z.enum(RUN_CONDITIONS),
   hasKeys: z.boolean().nullable(),
-  /** Paths on this server. Add `?size=thumb` for a small one. */
+  /** Paths on this server. Add `?size=thumb` or `?size=card` for a smaller one. */
   photos: z.array(z.string()),
   isSample: z.boolean(),
   listedAt: moment,

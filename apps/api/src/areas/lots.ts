@@ -1,4 +1,13 @@
-import { lotRoutes } from "../features/lots/routes";
+import { seedDemoLots } from "../demo/sample-lots";
+import { openPhotoCache } from "../features/lot-photos/disk-cache";
+import { serveLotPhotos } from "../features/lot-photos/http";
+import { lotPageRoutes } from "../flows/lot-page/routes";
 import type { Area } from "../platform/area";
 
-export const lotsArea = { routes: lotRoutes, staffRoutes: {} } satisfies Area;
+export const lotsArea = {
+  routes: lotPageRoutes,
+  staffRoutes: {},
+  http: serveLotPhotos,
+  start: openPhotoCache,
+  seedDemo: seedDemoLots,
+} satisfies Area;

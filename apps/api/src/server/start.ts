@@ -98,9 +98,9 @@ export async function startServer(
     const jobs = areas.flatMap((area) => area.jobs ?? []);
     await openQueues(ctx, jobs);
     try {
-      for (const [position, area] of areas.entries()) {
-        await area.start?.(ctx);
-        if (options.seedDemo && area.seedDemo) await seedOnce(ctx, area, position);
+      for (const area of areas) await area.start?.(ctx);
+      for (const [position, area] of options.seedDemo ? areas.entries() : []) {
+        if (area.seedDemo) await seedOnce(ctx, area, position);
       }
     } finally {
       // Registered after the areas, so that jobs stop before what they use does.

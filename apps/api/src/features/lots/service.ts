@@ -34,13 +34,20 @@ export async function reactToLotChanges(tx: Tx, changes: LotChange[]): Promise<v
   for (const react of reactionsOf(tx)) await react(tx, changes);
 }
 
-export function toLot({ modelGroup: _group, priceAt: _priceAt, photoCount, ...row }: LotRow): Lot {
+export function photoPaths(lotId: string, count: number): string[] {
+  return Array.from({ length: count }, (_, position) => `/api/lots/${lotId}/photos/${position}`);
+}
+
+export function toLot({
+  modelGroup: _group,
+  priceAt: _priceAt,
+  photoSource: _source,
+  photoCount,
+  ...row
+}: LotRow): Lot {
   return {
     ...row,
-    photos: Array.from(
-      { length: photoCount },
-      (_, position) => `/api/lots/${row.id}/photos/${position}`,
-    ),
+    photos: photoPaths(row.id, photoCount),
     saleAt: row.saleAt?.toISOString() ?? null,
     listedAt: row.listedAt.toISOString(),
     cachedAt: row.cachedAt.toISOString(),

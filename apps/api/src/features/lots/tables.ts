@@ -14,8 +14,11 @@ import type {
   UsState,
   VehicleType,
 } from "@car-auction/rules/vocabulary";
-import { boolean, index, integer, pgTable, text } from "drizzle-orm/pg-core";
+import { boolean, index, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
 import { instant } from "../../platform/database/orm";
+
+/** `listUrl` answers with the JSON list of all a Copart lot's photos. */
+export type PhotoSource = { kind: "auction"; urls: string[]; listUrl?: string } | { kind: "drawn" };
 
 /** Rows are never deleted: bids, stars and reports outlive a listing. */
 export const lots = pgTable(
@@ -54,6 +57,7 @@ export const lots = pgTable(
     color: text().$type<Color>(),
     runCondition: text().$type<RunCondition>().notNull(),
     hasKeys: boolean(),
+    photoSource: jsonb().$type<PhotoSource>(),
     photoCount: integer().notNull(),
     isSample: boolean().notNull(),
     listedAt: instant().notNull(),
