@@ -101,6 +101,81 @@ CREATE TABLE "cached_recalls" (
 	CONSTRAINT "cached_recalls_make_model_year_pk" PRIMARY KEY("make","model","year")
 );
 --> statement-breakpoint
+CREATE TABLE "bank_details" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"beneficiary" text NOT NULL,
+	"tax_id" text NOT NULL,
+	"address" text NOT NULL,
+	"bank_name" text NOT NULL,
+	"swift" text NOT NULL,
+	"iban" text NOT NULL,
+	"is_sample" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "holidays" (
+	"day" date PRIMARY KEY NOT NULL,
+	"name" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deposits" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "deposits_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 10001 CACHE 1),
+	"balance" integer DEFAULT 0 NOT NULL,
+	"pause_reason" text,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "deposits_number_unique" UNIQUE("number"),
+	CONSTRAINT "deposit_not_negative" CHECK ("deposits"."balance" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" integer GENERATED ALWAYS AS IDENTITY (sequence name "invoices_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"car_id" uuid NOT NULL,
+	"car_name" text NOT NULL,
+	"win_price" integer,
+	"items" jsonb NOT NULL,
+	"total" integer NOT NULL,
+	"paid_amount" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"status" text NOT NULL,
+	"void_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invoices_sequence_unique" UNIQUE("sequence"),
+	CONSTRAINT "invoice_not_overpaid" CHECK ("invoices"."paid_amount" between 0 and "invoices"."total")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"transaction_id" uuid NOT NULL,
+	"amount" integer NOT NULL,
+	"balance_after" integer NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_transactionId_unique" UNIQUE("transaction_id")
+);
+--> statement-breakpoint
+CREATE TABLE "transactions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "transactions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"method" text NOT NULL,
+	"amount" integer NOT NULL,
+	"requested_amount" integer,
+	"status" text NOT NULL,
+	"receipt_url" text,
+	"reference" text NOT NULL,
+	"bank_reference" text,
+	"invoice_id" uuid,
+	"reason" text,
+	"uncovered_bids" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone,
+	CONSTRAINT "transactions_sequence_unique" UNIQUE("sequence"),
+	CONSTRAINT "transactions_bankReference_unique" UNIQUE("bank_reference")
+);
+--> statement-breakpoint
 CREATE TABLE "allowances" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
@@ -128,6 +203,12 @@ ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" 
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deposits" ADD CONSTRAINT "deposits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_deposits_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."deposits"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "staff_actions_buyer_id_id_index" ON "staff_actions" USING btree ("buyer_id","id");--> statement-breakpoint
 CREATE INDEX "staff_actions_staff_id_id_index" ON "staff_actions" USING btree ("staff_id","id");--> statement-breakpoint
@@ -135,4 +216,14 @@ CREATE INDEX "lots_vin_index" ON "lots" USING btree ("vin");--> statement-breakp
 CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_once_key_index" ON "notifications" USING btree ("user_id","once_key");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "invoices_user_id_sequence_index" ON "invoices" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "invoices_car_id_index" ON "invoices" USING btree ("car_id");--> statement-breakpoint
+CREATE INDEX "invoices_status_due_at_index" ON "invoices" USING btree ("status","due_at");--> statement-breakpoint
+CREATE INDEX "invoices_unpaid" ON "invoices" USING btree ("user_id") WHERE "invoices"."status" in ('open', 'overdue');--> statement-breakpoint
+CREATE INDEX "ledger_entries_user_id_id_index" ON "ledger_entries" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "transactions_user_id_sequence_index" ON "transactions" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "transactions_user_id_type_sequence_index" ON "transactions" USING btree ("user_id","type","sequence");--> statement-breakpoint
+CREATE INDEX "transactions_status_type_sequence_index" ON "transactions" USING btree ("status","type","sequence");--> statement-breakpoint
+CREATE INDEX "transactions_invoice_id_index" ON "transactions" USING btree ("invoice_id");--> statement-breakpoint
+CREATE INDEX "transactions_pending" ON "transactions" USING btree ("user_id") WHERE "transactions"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");

@@ -1,0 +1,3 @@
+export { lockDeposit, postToDeposit, readBalance, setPause } from "./deposits";
+export { createInvoice, invoiceNumber, voidInvoice, voidInvoicesOfCar } from "./invoices";
+export { readStanding, type Standing } from "./standing";
