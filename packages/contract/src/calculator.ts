@@ -1,5 +1,57 @@
-export const calculatorContract = {};
+import { STEERINGS } from "@car-auction/rules/customs";
+import { LINE_KEYS } from "@car-auction/rules/pricing";
+import { FUELS, SOURCES, US_STATES, VEHICLE_TYPES } from "@car-auction/rules/vocabulary";
+import { z } from "zod";
+import { day, dollars, queryInt, route } from "./base";
+import { rateVersionSchema } from "./rates";
+
+export const modelYear = z.int("modelYear").min(1900, "modelYear").max(2100, "modelYear");
+export const engineSize = z.int("engineSize").min(50, "engineSize").max(20_000, "engineSize");
+
+export const shipmentSchema = z.object({
+  source: z.enum(SOURCES),
+  vehicleType: z.enum(VEHICLE_TYPES),
+  usState: z.enum(US_STATES),
+});
+
+export const quoteLineSchema = z.object({ key: z.enum(LINE_KEYS), amount: z.int() });
+
+const customsSchema = z.object({
+  exciseGel: z.int(),
+  dutyGel: z.int(),
+  feesGel: z.int(),
+  totalUsd: z.int(),
+});
+
+export const calculatorContract = {
+  rates: route("GET", "/calculator/rates", "The current version of the rates", {
+    public: true,
+  }).output(rateVersionSchema),
+  quote: route("GET", "/calculator/quote", "The price delivered to Tbilisi", { public: true })
+    .input(
+      shipmentSchema.extend({
+        bid: z.string().trim().min(1, "required").or(z.number()).transform(Number).pipe(dollars),
+        year: queryInt.pipe(modelYear).optional(),
+        engineCc: queryInt.pipe(engineSize.or(z.literal(0))).optional(),
+        fuel: z.enum(FUELS).optional(),
+        steering: z.enum(STEERINGS).optional(),
+        passengerVan: z.stringbool().or(z.boolean()).optional(),
+        arrival: day.optional(),
+      }),
+    )
+    .output(
+      z.object({
+        lines: z.array(quoteLineSchema),
+        total: z.int(),
+        customs: customsSchema.nullable(),
+        /** The figure on the other side of the age limit, for a car at its edge. */
+        customsAtEdge: customsSchema.nullable(),
+        tooOldToRegister: z.boolean(),
+        rateVersionId: z.int(),
+      }),
+    ),
+};
 
 export const calculatorStaffContract = {};
 
-export const calculatorErrors = {} as const;
+export const calculatorErrors = { NO_QUOTE: 422 } as const;

@@ -1,0 +1,1 @@
+export { publishSampleRates } from "../demo/rates";
