@@ -44,6 +44,50 @@ CREATE TABLE "rate_versions" (
 	"published_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "car_documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "car_documents_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"car_id" uuid NOT NULL,
+	"media_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "car_photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "car_photos_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"car_id" uuid NOT NULL,
+	"media_id" uuid NOT NULL,
+	"group" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cars" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"lot_id" text NOT NULL,
+	"bid_id" uuid NOT NULL,
+	"vin" text,
+	"name" text NOT NULL,
+	"purchase_price" integer NOT NULL,
+	"listing" jsonb NOT NULL,
+	"title_status" text DEFAULT 'pending' NOT NULL,
+	"stage" text NOT NULL,
+	"stage_at" timestamp (3) with time zone NOT NULL,
+	"place" text NOT NULL,
+	"won_at" timestamp (3) with time zone NOT NULL,
+	"cancelled_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "location_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "location_events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"car_id" uuid NOT NULL,
+	"stage" text NOT NULL,
+	"place" text NOT NULL,
+	"note" text,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "lots" (
 	"id" text PRIMARY KEY NOT NULL,
 	"source" text NOT NULL,
@@ -81,6 +125,17 @@ CREATE TABLE "lots" (
 	"is_sample" boolean NOT NULL,
 	"listed_at" timestamp (3) with time zone NOT NULL,
 	"cached_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"uploader_id" uuid,
+	"kind" text NOT NULL,
+	"bytes" integer NOT NULL,
+	"upload_hash" text,
+	"attached" boolean NOT NULL,
+	"stored_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notification_prefs" (
@@ -211,6 +266,15 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rate_versions" ADD CONSTRAINT "rate_versions_published_by_users_id_fk" FOREIGN KEY ("published_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "car_documents" ADD CONSTRAINT "car_documents_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "car_documents" ADD CONSTRAINT "car_documents_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "car_photos" ADD CONSTRAINT "car_photos_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "car_photos" ADD CONSTRAINT "car_photos_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cars" ADD CONSTRAINT "cars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cars" ADD CONSTRAINT "cars_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "location_events" ADD CONSTRAINT "location_events_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deposits" ADD CONSTRAINT "deposits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -222,7 +286,18 @@ ALTER TABLE "transactions" ADD CONSTRAINT "transactions_invoice_id_invoices_id_f
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "staff_actions_buyer_id_id_index" ON "staff_actions" USING btree ("buyer_id","id");--> statement-breakpoint
 CREATE INDEX "staff_actions_staff_id_id_index" ON "staff_actions" USING btree ("staff_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "car_documents_car_id_media_id_index" ON "car_documents" USING btree ("car_id","media_id");--> statement-breakpoint
+CREATE INDEX "car_documents_media_id_index" ON "car_documents" USING btree ("media_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "car_photos_car_id_media_id_index" ON "car_photos" USING btree ("car_id","media_id");--> statement-breakpoint
+CREATE INDEX "car_photos_media_id_index" ON "car_photos" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "cars_user_id_won_at_index" ON "cars" USING btree ("user_id","won_at");--> statement-breakpoint
+CREATE INDEX "cars_stage_won_at_index" ON "cars" USING btree ("stage","won_at");--> statement-breakpoint
+CREATE INDEX "cars_won_at_index" ON "cars" USING btree ("won_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "cars_one_per_bid" ON "cars" USING btree ("bid_id") WHERE "cars"."cancelled_at" is null;--> statement-breakpoint
+CREATE INDEX "location_events_car_id_index" ON "location_events" USING btree ("car_id");--> statement-breakpoint
 CREATE INDEX "lots_vin_index" ON "lots" USING btree ("vin");--> statement-breakpoint
+CREATE INDEX "media_uploader_id_upload_hash_index" ON "media" USING btree ("uploader_id","upload_hash");--> statement-breakpoint
+CREATE INDEX "media_unattached" ON "media" USING btree ("stored_at") WHERE not "media"."attached";--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_once_key_index" ON "notifications" USING btree ("user_id","once_key");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint

@@ -1,3 +1,10 @@
+import { mediaRoutes, serveMedia } from "../features/media/routes";
+import { clearUnattachedUploads } from "../features/media/uploads";
 import type { Area } from "../platform/area";
 
-export const mediaArea = { routes: {}, staffRoutes: {} } satisfies Area;
+export const mediaArea = {
+  routes: mediaRoutes,
+  staffRoutes: {},
+  http: serveMedia,
+  sweeps: [clearUnattachedUploads],
+} satisfies Area;

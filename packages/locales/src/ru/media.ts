@@ -1,4 +1,18 @@
 import type en from "../en/media";
 import type { Translation } from "../shape";
 
-export default {} satisfies Translation<typeof en>;
+export default {
+  errors: {
+    FILE_EMPTY: "Файл пуст. Выберите другой.",
+    FILE_DAMAGED: "Файл повреждён или обрезан. Выберите другой.",
+    FILE_NOT_PHOTO: "Этот файл — не фото. Выберите изображение JPEG, PNG или WebP.",
+    FILE_NOT_PDF: "Этот файл — не PDF.",
+    PHOTO_IS_HEIC: "Это фото в формате HEIC. Сохраните его как JPEG и добавьте снова.",
+    PHOTO_TOO_LARGE: "Фото должно быть не больше {{limit, megabytes}}.",
+    PHOTO_TOO_MANY_PIXELS: "Фото должно быть не больше {{megapixels}} мегапикселей.",
+    PDF_TOO_LARGE: "PDF должен быть не больше {{limit, megabytes}}.",
+    UPLOAD_QUOTA_FULL:
+      "Ваши файлы достигли лимита {{limit, megabytes}}. Текст по-прежнему можно отправлять.",
+    UPLOAD_NOT_FOUND: "Вложения {{position}} нет среди ваших файлов. Удалите его и добавьте снова.",
+  },
+} satisfies Translation<typeof en>;
