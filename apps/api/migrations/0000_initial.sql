@@ -25,6 +25,31 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "appearances" (
+	"vin" text NOT NULL,
+	"lot_id" text NOT NULL,
+	"listed_at" timestamp (3) with time zone NOT NULL,
+	"source" text NOT NULL,
+	"lot_number" text NOT NULL,
+	"year" integer NOT NULL,
+	"make" text NOT NULL,
+	"model" text NOT NULL,
+	"sale_at" timestamp (3) with time zone,
+	"current_bid" integer NOT NULL,
+	"status" text NOT NULL,
+	"odometer" integer,
+	"odometer_brand" text NOT NULL,
+	"damage" text NOT NULL,
+	"secondary_damage" text,
+	"title_type" text NOT NULL,
+	"title_flags" text[] NOT NULL,
+	"run_condition" text NOT NULL,
+	"us_state" text NOT NULL,
+	"city" text,
+	"is_sample" boolean NOT NULL,
+	CONSTRAINT "appearances_vin_lot_id_listed_at_pk" PRIMARY KEY("vin","lot_id","listed_at")
+);
+--> statement-breakpoint
 CREATE TABLE "staff_actions" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "staff_actions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"staff_id" uuid NOT NULL,
@@ -86,6 +111,39 @@ CREATE TABLE "location_events" (
 	"place" text NOT NULL,
 	"note" text,
 	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"lot_id" text PRIMARY KEY NOT NULL,
+	"fingerprint" text NOT NULL,
+	"sale_at" timestamp (3) with time zone,
+	"current_bid" integer,
+	"updated_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "lot_imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"source" text NOT NULL,
+	"origin" text NOT NULL,
+	"staff_id" uuid,
+	"file_name" text,
+	"full" boolean NOT NULL,
+	"status" text NOT NULL,
+	"hold_reason" text,
+	"problem" jsonb,
+	"as_of" timestamp (3) with time zone,
+	"lot_count" integer DEFAULT 0 NOT NULL,
+	"checked" integer DEFAULT 0 NOT NULL,
+	"listed_before" integer DEFAULT 0 NOT NULL,
+	"added" integer DEFAULT 0 NOT NULL,
+	"updated" integer DEFAULT 0 NOT NULL,
+	"unchanged" integer DEFAULT 0 NOT NULL,
+	"unlisted" integer DEFAULT 0 NOT NULL,
+	"skipped_by_code" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"lease_holder" uuid,
+	"lease_until" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "lots" (
@@ -273,6 +331,7 @@ ALTER TABLE "car_photos" ADD CONSTRAINT "car_photos_media_id_media_id_fk" FOREIG
 ALTER TABLE "cars" ADD CONSTRAINT "cars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cars" ADD CONSTRAINT "cars_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "location_events" ADD CONSTRAINT "location_events_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lot_imports" ADD CONSTRAINT "lot_imports_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -295,6 +354,8 @@ CREATE INDEX "cars_stage_won_at_index" ON "cars" USING btree ("stage","won_at");
 CREATE INDEX "cars_won_at_index" ON "cars" USING btree ("won_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "cars_one_per_bid" ON "cars" USING btree ("bid_id") WHERE "cars"."cancelled_at" is null;--> statement-breakpoint
 CREATE INDEX "location_events_car_id_index" ON "location_events" USING btree ("car_id");--> statement-breakpoint
+CREATE INDEX "lot_imports_created_at_index" ON "lot_imports" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "lot_imports_status_created_at_index" ON "lot_imports" USING btree ("status","created_at");--> statement-breakpoint
 CREATE INDEX "lots_vin_index" ON "lots" USING btree ("vin");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_upload_hash_index" ON "media" USING btree ("uploader_id","upload_hash");--> statement-breakpoint
 CREATE INDEX "media_unattached" ON "media" USING btree ("stored_at") WHERE not "media"."attached";--> statement-breakpoint

@@ -1,3 +1,8 @@
+import { keepAppearancesCurrent } from "../features/appearances/service";
 import type { Area } from "../platform/area";
 
-export const importsArea = { routes: {}, staffRoutes: {} } satisfies Area;
+export const importsArea = {
+  routes: {},
+  staffRoutes: {},
+  start: keepAppearancesCurrent,
+} satisfies Area;

@@ -1,1 +1,37 @@
-export default {};
+export default {
+  errors: {
+    TABLE_EMPTY: "The file has no rows.",
+    TABLE_UNREADABLE:
+      "The file is damaged, or is not a CSV or xlsx table. Save it as CSV or xlsx, without a password.",
+    TABLE_IS_WEB_PAGE:
+      "This is a web page, not a table. The download probably failed: download the file again.",
+    TABLE_NO_HEADER:
+      "No header row was found. The file (in a workbook, its first sheet) needs these columns: {{columns}}.",
+    TABLE_MISSING_COLUMNS: "The file lacks these columns: {{columns}}.",
+    TABLE_CUT_SHORT:
+      "The file breaks off in the middle of line {{line}}. Download it again, or complete that line.",
+    TABLE_ROW_MALFORMED:
+      "The cells of line {{line}} do not line up with the header. Look for an extra separator or quote.",
+    TABLE_TOO_LONG: "The file has more than {{limit, integer}} rows.",
+    IMPORT_NO_FILE: "Attach one lot file.",
+    IMPORT_NO_SOURCE: "Say which auction the file is from: A (Copart) or B (IAA).",
+    IMPORT_WRONG_SOURCE: "This file has {{found}}'s columns, but {{chosen}} was chosen.",
+    IMPORT_AMBIGUOUS_DATE:
+      "Line {{line}}: “{{value}}” could be day first or month first. Write the dates as 2027-01-31.",
+    IMPORT_TOO_MANY_SKIPPED:
+      "More than {{limit, integer}} rows cannot be used, so this does not look like a lot file.",
+    IMPORT_TRANSFER_BROKE: "The transfer broke off before the end of the file. No lot was changed.",
+    IMPORT_TOO_LARGE: "A lot file can be at most {{limitMb}} MB.",
+    IMPORT_FAR_SMALLER:
+      "This full listing is far smaller than the last: {{lotCount, integer}} against {{listedBefore, integer}}. No lot changes until it is confirmed.",
+    IMPORT_OLDER:
+      "This full listing is older than one already imported. No lot changes until it is confirmed.",
+    IMPORT_NOT_HELD: "This import is no longer waiting for confirmation.",
+    IMPORT_FEED_REFUSED: "The feed answered with HTTP {{status}}. Check its address and key.",
+    IMPORT_FEED_UNREACHABLE: "The feed could not be reached. It will be tried again on schedule.",
+    IMPORT_INTERRUPTED:
+      "Publishing was interrupted. The file is safe, and the import will go on by itself.",
+    IMPORT_STOPPED:
+      "Publishing stopped part of the way; the server's log has the cause. Import the file again to finish it.",
+  },
+};

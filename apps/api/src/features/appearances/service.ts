@@ -1,0 +1,44 @@
+import { desc, eq } from "drizzle-orm";
+import type { Context } from "../../platform/context";
+import { upsertRows } from "../../platform/database/bulk";
+import { onLotChanges } from "../lots/service";
+import { type AppearanceRow, appearances } from "./tables";
+
+const MAX_PER_VIN = 100;
+
+/** A lot's row has all of this. */
+export type AppearingLot = Omit<AppearanceRow, "lotId" | "vin"> & {
+  id: string;
+  vin: string | null;
+};
+
+/** Adds or refreshes the current listing of each lot that has a VIN. */
+export function recordAppearances(ctx: Context, lots: AppearingLot[]): Promise<void> {
+  const rows = new Map<string, AppearanceRow>();
+  for (const lot of lots) {
+    const { id, vin, listedAt } = lot;
+    if (vin) rows.set(`${vin} ${id} ${listedAt.getTime()}`, { ...lot, vin, lotId: id });
+  }
+  return upsertRows(ctx, appearances, ["vin", "lotId", "listedAt"], [...rows.values()]);
+}
+
+export function keepAppearancesCurrent(ctx: Context): void {
+  onLotChanges(ctx, (tx, changes) =>
+    recordAppearances(
+      tx,
+      changes.map(({ after }) => after),
+    ),
+  );
+}
+
+/** Oldest first, by sale date where there is one. */
+export async function listAppearances(ctx: Context, vin: string): Promise<AppearanceRow[]> {
+  const rows = await ctx.db
+    .select()
+    .from(appearances)
+    .where(eq(appearances.vin, vin))
+    .orderBy(desc(appearances.listedAt))
+    .limit(MAX_PER_VIN);
+  const timeOf = ({ saleAt, listedAt }: AppearanceRow): number => (saleAt ?? listedAt).getTime();
+  return rows.sort((a, b) => timeOf(a) - timeOf(b));
+}
