@@ -1,3 +1,12 @@
+import { onLotChanges } from "../features/lots/service";
+import { alertOnLotChanges } from "../features/watchlist/alerts";
+import { closingReminders } from "../features/watchlist/reminders";
+import { watchlistRoutes } from "../features/watchlist/routes";
 import type { Area } from "../platform/area";
 
-export const watchlistArea = { routes: {}, staffRoutes: {} } satisfies Area;
+export const watchlistArea = {
+  routes: watchlistRoutes,
+  staffRoutes: {},
+  sweeps: [closingReminders],
+  start: (ctx) => onLotChanges(ctx, alertOnLotChanges),
+} satisfies Area;

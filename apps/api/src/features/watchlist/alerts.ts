@@ -1,0 +1,135 @@
+import { hasEnded, lotName } from "@car-auction/rules/lot";
+import { SOURCE_NAMES } from "@car-auction/rules/vocabulary";
+import { announce } from "../../platform/changes";
+import type { Tx } from "../../platform/context";
+import type { LotChange } from "../lots/service";
+import type { LotRow } from "../lots/tables";
+import { type Notice, notify } from "../notifications/service";
+import { anyOf } from "./any-of";
+import { recheckReminders } from "./reminders";
+import { watchItems } from "./tables";
+
+type Alert = Omit<Notice, "userId">;
+
+const saleTime = (lot: LotRow): number => lot.saleAt?.getTime() ?? 0;
+
+function saleChanged(before: LotRow, after: LotRow): boolean {
+  return before.status !== after.status || saleTime(before) !== saleTime(after);
+}
+
+/** What every watcher of a lot is told about a change to its sale, if anything. */
+function saleAlert(before: LotRow, after: LotRow, now: Date): Alert | null {
+  const about = { params: { lot: lotName(after) }, link: `/lots/${after.id}` };
+  // A lot can drop out of one file and be in the next: that is said once for each sale.
+  const once = (name: string): string => `${name}:${after.id}:${saleTime(after)}`;
+
+  if (before.status === "listed" && ["unlisted", "withdrawn"].includes(after.status)) {
+    const notice = "watchUnlisted";
+    return { ...about, type: notice, notice, onceKey: once(notice) };
+  }
+  if (hasEnded(after, now)) return null;
+  if (saleTime(before) !== saleTime(after) && after.saleAt) {
+    return {
+      ...about,
+      type: "watchSaleDate",
+      notice: before.saleAt ? "watchSaleMoved" : "watchSaleSet",
+      params: { ...about.params, saleAt: after.saleAt.toISOString() },
+    };
+  }
+  if (before.status !== "listed") {
+    const notice = "watchListedAgain";
+    return { ...about, type: "watchRelisted", notice, onceKey: once(notice) };
+  }
+  const postponed = before.saleAt !== null && after.saleAt === null;
+  return postponed ? { ...about, type: "watchSaleDate", notice: "watchSalePostponed" } : null;
+}
+
+function priceAlert(before: LotRow, after: LotRow, target: number | null): Alert | null {
+  if (target === null || after.status !== "listed") return null;
+  if (before.currentBid > target || after.currentBid <= target) return null;
+  return {
+    type: "watchPrice",
+    notice: "watchPrice",
+    params: { lot: lotName(after), currentBid: after.currentBid, target },
+    link: `/lots/${after.id}`,
+    onceKey: `watchPrice:${after.id}:${saleTime(after)}:${target}`,
+  };
+}
+
+async function alertWatchers(tx: Tx, changes: LotChange[]): Promise<void> {
+  const now = tx.clock.now();
+  const changed = new Map(
+    changes.flatMap(({ before, after }) => (before ? [[after.id, { before, after }]] : [])),
+  );
+  if (changed.size === 0) return;
+  const { userId, lotId, targetPrice } = watchItems;
+  const watchers = await tx.db
+    .select({ userId, lotId, targetPrice })
+    .from(watchItems)
+    .where(anyOf(lotId, [...changed.keys()]));
+
+  const notices: Notice[] = [];
+  const rescheduled = new Set<string>();
+  for (const watcher of watchers) {
+    const change = changed.get(watcher.lotId);
+    if (!change) continue;
+    const { before, after } = change;
+    if (saleChanged(before, after) && !hasEnded(after, now)) rescheduled.add(after.id);
+    const alerts = [saleAlert(before, after, now), priceAlert(before, after, watcher.targetPrice)];
+    for (const alert of alerts) if (alert) notices.push({ ...alert, userId: watcher.userId });
+  }
+  await notify(tx, notices);
+  await recheckReminders(tx, [...rescheduled]);
+  announce(
+    tx,
+    watchers.map((watcher) => watcher.userId),
+    "watchlist",
+  );
+}
+
+/** Points the stars on a VIN's other lots at the one that has just gone on sale. */
+async function alertRelistings(tx: Tx, changes: LotChange[]): Promise<void> {
+  const now = tx.clock.now();
+  const onSale = new Map<string, LotRow>();
+  for (const { before, after } of changes) {
+    const wasOnSale = before !== null && before.vin === after.vin && !hasEnded(before, now);
+    if (after.vin && !wasOnSale && !hasEnded(after, now)) onSale.set(after.vin, after);
+  }
+  if (onSale.size === 0) return;
+
+  const { rows } = await tx.connection.query<{ userId: string; lotId: string; vin: string }>(
+    `UPDATE watch_items item SET relisted_lot_id = fresh.id
+     FROM unnest($1::text[], $2::text[]) AS fresh(vin, id)
+     JOIN lots earlier ON earlier.vin = fresh.vin AND earlier.id <> fresh.id
+     WHERE item.lot_id = earlier.id AND NOT EXISTS (
+       SELECT FROM watch_items known WHERE known.user_id = item.user_id AND known.lot_id = fresh.id
+     )
+     RETURNING item.user_id AS "userId", item.lot_id AS "lotId", fresh.vin`,
+    [[...onSale.keys()], [...onSale.values()].map((lot) => lot.id)],
+  );
+  const notices = rows.flatMap(({ userId, lotId, vin }): Notice[] => {
+    const lot = onSale.get(vin);
+    if (!lot) return [];
+    return [
+      {
+        userId,
+        type: "watchRelisted",
+        notice: "watchRelisted",
+        params: { lot: lotName(lot), auction: SOURCE_NAMES[lot.source], lotNumber: lot.lotNumber },
+        link: `/watchlist?relisted=${lotId}`,
+        onceKey: `watchRelisted:${lot.id}`,
+      },
+    ];
+  });
+  await notify(tx, notices);
+  announce(
+    tx,
+    rows.map((row) => row.userId),
+    "watchlist",
+  );
+}
+
+export async function alertOnLotChanges(tx: Tx, changes: LotChange[]): Promise<void> {
+  await alertWatchers(tx, changes);
+  await alertRelistings(tx, changes);
+}

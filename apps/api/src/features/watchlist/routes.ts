@@ -1,0 +1,47 @@
+import type { WatchItem } from "@car-auction/contract/watchlist";
+import type { Context, Tx } from "../../platform/context";
+import { inTransaction } from "../../platform/database/transaction";
+import { signedIn } from "../account/guard";
+import { getLot } from "../lots/service";
+import { listWatched } from "./list";
+import { moveStar, starLot, unstarLots } from "./service";
+import { changeSettings, readSettings } from "./settings";
+
+async function changeThenList(
+  { ctx, user }: { ctx: Context; user: { id: string } },
+  change: (tx: Tx, userId: string) => Promise<void>,
+): Promise<{ items: WatchItem[] }> {
+  await inTransaction(ctx, (tx) => change(tx, user.id));
+  return listWatched(ctx, user.id);
+}
+
+const routes = signedIn.watchlist;
+
+export const watchlistRoutes = {
+  list: routes.list.handler(({ context: { ctx, user } }) => listWatched(ctx, user.id)),
+
+  star: routes.star.handler(({ context, input: { lotId, ...details } }) =>
+    changeThenList(context, (tx, userId) => starLot(tx, userId, lotId, details)),
+  ),
+
+  unstar: routes.unstar.handler(({ context, input }) =>
+    changeThenList(context, async (tx, userId) => {
+      const lot = await getLot(tx, input.lotId);
+      await unstarLots(tx, userId, [lot.id]);
+    }),
+  ),
+
+  unstarMany: routes.unstarMany.handler(({ context, input }) =>
+    changeThenList(context, (tx, userId) => unstarLots(tx, userId, input.lotIds)),
+  ),
+
+  move: routes.move.handler(({ context, input }) =>
+    changeThenList(context, (tx, userId) => moveStar(tx, userId, input.lotId, input.toLotId)),
+  ),
+
+  settings: routes.settings.handler(({ context: { ctx, user } }) => readSettings(ctx, user.id)),
+
+  changeSettings: routes.changeSettings.handler(({ context: { ctx, user }, input }) =>
+    inTransaction(ctx, (tx) => changeSettings(tx, user.id, input)),
+  ),
+};
