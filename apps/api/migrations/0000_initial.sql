@@ -298,6 +298,28 @@ CREATE TABLE "transactions" (
 	CONSTRAINT "transactions_bankReference_unique" UNIQUE("bank_reference")
 );
 --> statement-breakpoint
+CREATE TABLE "reminder_checks" (
+	"lot_id" text PRIMARY KEY NOT NULL,
+	"check_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "watch_items" (
+	"user_id" uuid NOT NULL,
+	"lot_id" text NOT NULL,
+	"added_at" timestamp (3) with time zone NOT NULL,
+	"bid_when_added" integer NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"target_price" integer,
+	"relisted_lot_id" text,
+	CONSTRAINT "watch_items_user_id_lot_id_pk" PRIMARY KEY("user_id","lot_id")
+);
+--> statement-breakpoint
+CREATE TABLE "watch_settings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"lead_minutes" integer NOT NULL,
+	"time_zone" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "allowances" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
@@ -342,6 +364,10 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_deposits_use
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_relisted_lot_id_lots_id_fk" FOREIGN KEY ("relisted_lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_settings" ADD CONSTRAINT "watch_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "staff_actions_buyer_id_id_index" ON "staff_actions" USING btree ("buyer_id","id");--> statement-breakpoint
 CREATE INDEX "staff_actions_staff_id_id_index" ON "staff_actions" USING btree ("staff_id","id");--> statement-breakpoint
@@ -372,4 +398,6 @@ CREATE INDEX "transactions_user_id_type_sequence_index" ON "transactions" USING 
 CREATE INDEX "transactions_status_type_sequence_index" ON "transactions" USING btree ("status","type","sequence");--> statement-breakpoint
 CREATE INDEX "transactions_invoice_id_index" ON "transactions" USING btree ("invoice_id");--> statement-breakpoint
 CREATE INDEX "transactions_pending" ON "transactions" USING btree ("user_id") WHERE "transactions"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "reminder_checks_check_at_index" ON "reminder_checks" USING btree ("check_at");--> statement-breakpoint
+CREATE INDEX "watch_items_lot_id_index" ON "watch_items" USING btree ("lot_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");
