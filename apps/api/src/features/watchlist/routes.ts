@@ -1,7 +1,8 @@
 import type { WatchItem } from "@car-auction/contract/watchlist";
+import type { Hono } from "hono";
 import type { Context, Tx } from "../../platform/context";
 import { inTransaction } from "../../platform/database/transaction";
-import { signedIn } from "../account/guard";
+import { authorize, signedIn } from "../account/guard";
 import { getLot } from "../lots/service";
 import { listWatched } from "./list";
 import { moveStar, starLot, unstarLots } from "./service";
@@ -45,3 +46,14 @@ export const watchlistRoutes = {
     inTransaction(ctx, (tx) => changeSettings(tx, user.id, input)),
   ),
 };
+
+/**
+ * Answers the contract's `list` ahead of oRPC, whose validation and serializer take longer on
+ * 1,000 lots than reading them does.
+ */
+export function serveWatchlist(app: Hono, ctx: Context): void {
+  app.get("/watchlist", async (c) => {
+    const { user } = await authorize(ctx, c.req.raw.headers, { staff: false });
+    return c.json(await listWatched(ctx, user.id), 200, { "cache-control": "no-store" });
+  });
+}

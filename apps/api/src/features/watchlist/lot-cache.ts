@@ -1,0 +1,48 @@
+import type { Lot } from "@car-auction/contract/lot";
+import { getTableColumns } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import { LRUCache } from "lru-cache";
+import { type Context, perServer } from "../../platform/context";
+import { toLot } from "../lots/service";
+import { type LotRow, lots } from "../lots/tables";
+
+const CACHED_LOTS = 20_000;
+
+const LOT_COLUMNS = Object.keys(getTableColumns(lots))
+  .map((field) => `${toSnakeCase(field)} AS "${field}"`)
+  .join(", ");
+
+const cacheOf = perServer(
+  () => new LRUCache<string, { version: string; lot: Lot }>({ max: CACHED_LOTS }),
+);
+
+/**
+ * Lots by id, reading only those whose version is not the cached one. A version is the row's
+ * `xmin`, which PostgreSQL changes on every update, so no server has to be told of a change.
+ */
+export async function readLotsAt(
+  ctx: Context,
+  versions: Map<string, string>,
+): Promise<Map<string, Lot>> {
+  const cache = cacheOf(ctx);
+  const lotsById = new Map<string, Lot>();
+  const staleIds: string[] = [];
+  for (const [id, version] of versions) {
+    const cached = cache.get(id);
+    if (cached?.version === version) lotsById.set(id, cached.lot);
+    else staleIds.push(id);
+  }
+  if (staleIds.length === 0) return lotsById;
+
+  // Through the driver: for 1,000 lots, the ORM's row mapping takes longer than the query.
+  const { rows } = await ctx.connection.query<LotRow & { version: string }>(
+    `SELECT xmin::text AS version, ${LOT_COLUMNS} FROM lots WHERE id = any($1)`,
+    [staleIds],
+  );
+  for (const { version, ...row } of rows) {
+    const lot = toLot(row);
+    cache.set(lot.id, { version, lot });
+    lotsById.set(lot.id, lot);
+  }
+  return lotsById;
+}
