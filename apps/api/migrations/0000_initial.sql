@@ -60,6 +60,52 @@ CREATE TABLE "staff_actions" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bids" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"lot_id" text NOT NULL,
+	"max_amount" integer NOT NULL,
+	"turn" integer NOT NULL,
+	"rate_version_id" integer NOT NULL,
+	"status" text NOT NULL,
+	"placed" jsonb,
+	"queued_at" timestamp (3) with time zone,
+	"rejected_amount" integer,
+	"counter_amount" integer,
+	"counter_deadline" timestamp (3) with time zone,
+	"price" integer,
+	"end_reason" text,
+	"note" text,
+	"result_id" bigint,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "desk_reminders" (
+	"lot_id" text NOT NULL,
+	"topic" text NOT NULL,
+	CONSTRAINT "desk_reminders_lot_id_topic_pk" PRIMARY KEY("lot_id","topic")
+);
+--> statement-breakpoint
+CREATE TABLE "hold_changes" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "hold_changes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"lot_id" text NOT NULL,
+	"cause" text NOT NULL,
+	"amount" integer NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sale_results" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "sale_results_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"lot_id" text NOT NULL,
+	"outcome" text NOT NULL,
+	"amount" integer NOT NULL,
+	"lot_before" jsonb NOT NULL,
+	"recorded_at" timestamp (3) with time zone NOT NULL,
+	"reversed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "rate_versions" (
 	"id" integer PRIMARY KEY NOT NULL,
 	"rates" jsonb NOT NULL,
@@ -345,6 +391,13 @@ CREATE TABLE "installation" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_buyer_id_users_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bids" ADD CONSTRAINT "bids_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bids" ADD CONSTRAINT "bids_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bids" ADD CONSTRAINT "bids_result_id_sale_results_id_fk" FOREIGN KEY ("result_id") REFERENCES "public"."sale_results"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "desk_reminders" ADD CONSTRAINT "desk_reminders_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hold_changes" ADD CONSTRAINT "hold_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hold_changes" ADD CONSTRAINT "hold_changes_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sale_results" ADD CONSTRAINT "sale_results_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rate_versions" ADD CONSTRAINT "rate_versions_published_by_users_id_fk" FOREIGN KEY ("published_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "car_documents" ADD CONSTRAINT "car_documents_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "car_documents" ADD CONSTRAINT "car_documents_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -371,6 +424,15 @@ ALTER TABLE "watch_settings" ADD CONSTRAINT "watch_settings_user_id_users_id_fk"
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "staff_actions_buyer_id_id_index" ON "staff_actions" USING btree ("buyer_id","id");--> statement-breakpoint
 CREATE INDEX "staff_actions_staff_id_id_index" ON "staff_actions" USING btree ("staff_id","id");--> statement-breakpoint
+CREATE INDEX "bids_user_id_status_updated_at_index" ON "bids" USING btree ("user_id","status","updated_at");--> statement-breakpoint
+CREATE INDEX "bids_lot_id_index" ON "bids" USING btree ("lot_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "bids_one_open" ON "bids" USING btree ("user_id","lot_id") WHERE (bids.status in ('active_winning', 'outbid', 'counter_pending'));--> statement-breakpoint
+CREATE UNIQUE INDEX "bids_one_winner" ON "bids" USING btree ("lot_id") WHERE status = 'won';--> statement-breakpoint
+CREATE INDEX "bids_open_by_lot" ON "bids" USING btree ("lot_id") WHERE (bids.status in ('active_winning', 'outbid', 'counter_pending'));--> statement-breakpoint
+CREATE INDEX "bids_queued" ON "bids" USING btree ("queued_at") WHERE queued_at is not null;--> statement-breakpoint
+CREATE INDEX "bids_awaiting" ON "bids" USING btree ("counter_deadline") WHERE status = 'counter_pending';--> statement-breakpoint
+CREATE INDEX "hold_changes_user_id_id_index" ON "hold_changes" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "sale_results_lot_id_id_index" ON "sale_results" USING btree ("lot_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "car_documents_car_id_media_id_index" ON "car_documents" USING btree ("car_id","media_id");--> statement-breakpoint
 CREATE INDEX "car_documents_media_id_index" ON "car_documents" USING btree ("media_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "car_photos_car_id_media_id_index" ON "car_photos" USING btree ("car_id","media_id");--> statement-breakpoint

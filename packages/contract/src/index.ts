@@ -1,5 +1,5 @@
 import { accountStaffContract } from "./account";
-import { bidsStaffContract } from "./bids";
+import { bidsStaffContract } from "./bids-staff";
 import { buyerContract } from "./buyer";
 import { buyingPowerStaffContract } from "./buying-power";
 import { calculatorStaffContract } from "./calculator";
