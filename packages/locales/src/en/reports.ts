@@ -1,1 +1,246 @@
-export default {};
+export default {
+  title: "History reports",
+  one: "History report",
+  unknownCar: "Unknown car",
+  list: {
+    subtitle: "What is known about a car before you bid",
+    search: "Search by car or VIN",
+    empty: "No reports yet",
+    emptyHint: "Order one from any lot, or enter a VIN.",
+    noMatchHint: "Try the make, the model or the end of the VIN.",
+  },
+  orderedOn: "Ordered {{at, date}}",
+  status: {
+    requested: "Requested",
+    ready: "Ready",
+    failed: "Failed",
+  },
+  order: {
+    title: "Order a report",
+    hint: "17 letters and digits, on the title or under the windscreen.",
+    paste: "Paste",
+    typed: "{{typed}} of 17 characters",
+    useLikely: "Use {{vin}}",
+    checkDigit:
+      "This VIN fails its check digit, which often means a typing mistake. Compare it with the car's papers. You can still order.",
+    isThisTheCar: "Is this the car?",
+    fromVinOnly: "This VIN is not in our auction records. This is what the VIN itself says.",
+    whatYouGet: "You see our own records at once. We notify you when the full PDF is ready.",
+    confirm: "Confirm order",
+    left: "Orders left today: {{left, integer}} of {{limit, integer}}",
+    existing: "You ordered this report on {{at, date}}.",
+    open: "Open report",
+    again: "Order again",
+  },
+  requested: {
+    title: "The full report is being prepared",
+    body: "Below is what our records hold now. We will notify you when the PDF is ready.",
+  },
+  failed: {
+    title: "We could not complete this report",
+  },
+  failure: {
+    vin_unknown: "The history provider does not know this VIN. Compare it with the car's papers.",
+    provider_unavailable: "The history provider is unavailable. Order again later.",
+    other: "Our staff left a note.",
+  },
+  pdf: {
+    open: "Open PDF",
+    title: "Vehicle history report",
+    independent: "Independent of Copart and IAA",
+    sample: "Sample: this car and its history are made up.",
+    providerPages: "The provider's own pages follow, in their original language. Pages: {{pages}}.",
+    shareFailed: "Could not share the PDF. Try again.",
+  },
+  verdict: {
+    found_one: "{{count}} finding",
+    found_other: "{{count}} findings",
+    foundHint: "Read each one before you bid.",
+    nothing: "Nothing flagged",
+    nothingHint:
+      "Our checks found nothing in the records below. Much that happens to a car is never recorded, so this is no guarantee.",
+    noRecords: "No records",
+    noRecordsHint:
+      "We hold no records of this VIN. That says nothing about the car's past, good or bad.",
+    unread: "See the provider's pages",
+    unreadHint:
+      "The provider's report is attached to the PDF, but its contents were not part of our checks. Read it before you bid.",
+  },
+  severity: {
+    serious: "Serious",
+    caution: "Caution",
+  },
+  evidence: "How we know",
+  finding: {
+    flood: {
+      title: "Flood damage",
+      body: "This car has been recorded as flooded. Water corrodes wiring, control units and air bags, and the faults can appear months after it dries.",
+    },
+    fire: {
+      title: "Fire damage",
+      body: "This car has been recorded as burnt. Heat weakens metal and wiring well beyond the part that you can see.",
+    },
+    odometer_rollback: {
+      title: "Odometer went backwards",
+      body: "A later reading is lower than an earlier one. The odometer was wound back or replaced, or one record is wrong. Assume at least the higher figure.",
+    },
+    title_washed: {
+      title: "Title got cleaner",
+      body: "The car had worse papers before. Registering it in another state can drop a mark from the title, but the damage behind that mark stays.",
+    },
+    vin_altered: {
+      title: "VIN plate altered or replaced",
+      body: "An auction found the VIN missing, altered or replaced, which often follows a theft. Customs or registration may refuse the car.",
+    },
+    vin_make: {
+      title: "VIN belongs to another make",
+      body: "The start of the VIN names a different maker from the listing. The listing is wrong, or this VIN is not this car's.",
+    },
+    hard_to_export: {
+      title: "Papers are hard to export",
+      body: "Parts-only papers and bills of sale can delay or block export from the US. Ask us before you bid.",
+    },
+    damage_vanished: {
+      title: "Earlier damage is no longer listed",
+      body: "An earlier listing showed damage that the latest one does not mention. It was repaired or covered up, and we cannot tell how well. Compare the photos.",
+    },
+    odometer_not_actual: {
+      title: "Mileage is not actual",
+      body: "A record says that the odometer does not show the true mileage. Sometimes the dashboard was only dead at inspection, but the real figure is unconfirmed.",
+    },
+    vin_year: {
+      title: "VIN gives another year",
+      body: "The model year in the VIN differs from the listed year. The year affects both the car's value and its customs charges.",
+    },
+    relisted: {
+      title: "Listed again and again",
+      body: "This car has been listed three times or more. Earlier buyers may have backed out, or resold it after finding more damage.",
+    },
+    accidents: {
+      title: "Accidents on record",
+      body: "The history provider has a record of at least one accident. It may be the one that brought the car to auction.",
+    },
+  },
+  origin: {
+    listing: "{{source}}, lot {{lotNumber}}",
+    provider: "History provider",
+    vin: "The VIN itself",
+  },
+  titleBrand: {
+    salvage: "Salvage",
+    rebuilt: "Rebuilt",
+    junk: "Junk or parts only",
+    flood: "Flood",
+    fire: "Fire",
+    hail: "Hail",
+    lemon: "Bought back as defective",
+    theft: "Theft",
+    not_actual: "Mileage not actual",
+  },
+  timeline: {
+    title: "Auction history",
+    count_one: "Seen at auction {{count}} time",
+    count_other: "Seen at auction {{count}} times",
+    empty: "No records of this VIN at Copart or IAA in the files that we hold.",
+    firstSeen: "First seen {{at, date}}",
+    lastBid: "Last known bid",
+    noBid: "None seen",
+    bidNote:
+      "A last known bid is not the sale price: the car may have sold for more, or not at all.",
+    openLot: "Open lot {{lotNumber}}",
+    photo: "Photo {{position}} of lot {{lotNumber}}",
+  },
+  odometer: {
+    title: "Odometer over time",
+    chart:
+      "Chart of odometer readings, from {{first, miles}} to {{last, miles}}. Each reading is listed below it.",
+    lower: "{{drop, miles}} lower than before",
+    date: "Date",
+    source: "Source",
+  },
+  vin: {
+    title: "What the VIN says",
+    country: "Maker's country code",
+    modelYear: "Model year",
+    checkDigit: "Check digit",
+    valid: "Matches",
+    invalid: "Does not match",
+    unread: "Could not be read",
+  },
+  country: {
+    US: "United States",
+    CA: "Canada",
+    MX: "Mexico",
+    BR: "Brazil",
+    JP: "Japan",
+    KR: "South Korea",
+    CN: "China",
+    IN: "India",
+    TH: "Thailand",
+    TR: "Turkey",
+    GB: "United Kingdom",
+    HU: "Hungary",
+    FR: "France",
+    DE: "Germany",
+    SE: "Sweden",
+    IT: "Italy",
+  },
+  provider: {
+    title: "From the history provider",
+    name: "Provider",
+    titleBrands: "Marks on the title",
+    noBrands: "None noted",
+    accidents: "Accidents",
+    owners: "Owners",
+  },
+  recalls: {
+    title: "Recalls for the model",
+    note: "These are for the model and year. We cannot tell whether this car was affected or repaired.",
+    original: "NHTSA's original text, in English",
+    none: "The lookup returned no records for this model name. That does not prove that it has no recalls.",
+  },
+  sources: {
+    title: "What was checked",
+    auction: "Our {{source}} records",
+    vin: "VIN decoding",
+    recalls: "Recalls (NHTSA)",
+    provider: "History provider: titles, accidents, owners",
+    state: {
+      checked: "Checked {{at, dateTime}}",
+      no_records: "No records. Checked {{at, dateTime}}",
+      pending: "Not checked yet",
+      unavailable: "Not checked: the source could not be reached",
+      model_unknown: "Not checked: the model is unknown",
+      not_checked: "Not checked",
+    },
+    limits:
+      "Our auction records hold only the listings that we have imported. We do not check police, insurer, lien or service records ourselves, and we have not inspected the car.",
+  },
+  lot: {
+    title: "Found in this car's history",
+    more: "More findings: {{more}}",
+    evidence: "See the evidence",
+  },
+  errors: {
+    REPORT_LIMIT_REACHED:
+      "You have reached today's limit of reports ({{limit, integer}}). You can order again from {{resetsAt, dayTime}}.",
+    VIN_INVALID: "A VIN has 17 Latin letters and digits, and never I, O or Q.",
+    VIN_LOOK_ALIKE: "A VIN never has the letters I, O or Q. Did you mean {{likelyVin}}?",
+  },
+  vinProblem: {
+    empty: "Enter the VIN.",
+    characters: "A VIN has only Latin letters and digits.",
+    length: "A VIN has 17 characters. This one has {{typed}}.",
+    lookAlike: "A VIN never has the letters I, O or Q. They are usually a 1 or a 0.",
+  },
+  notices: {
+    reportReady: {
+      title: "Your history report is ready",
+      body: "{{car}}: open it to see what we found.",
+    },
+    reportFailed: {
+      title: "We could not complete your report",
+      body: "{{car}}: open it to see why. You can order it again.",
+    },
+  },
+};
