@@ -269,6 +269,26 @@ CREATE TABLE "cached_recalls" (
 	CONSTRAINT "cached_recalls_make_model_year_pk" PRIMARY KEY("make","model","year")
 );
 --> statement-breakpoint
+CREATE TABLE "report_settings" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"daily_limit" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"vin" text NOT NULL,
+	"status" text NOT NULL,
+	"headline" jsonb NOT NULL,
+	"history" jsonb,
+	"provider" jsonb,
+	"provider_file_id" uuid,
+	"failure" jsonb,
+	"render_due_at" timestamp (3) with time zone,
+	"render_tries" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "bank_details" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"beneficiary" text NOT NULL,
@@ -411,6 +431,8 @@ ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("ow
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_provider_file_id_media_id_fk" FOREIGN KEY ("provider_file_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deposits" ADD CONSTRAINT "deposits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_deposits_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."deposits"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -450,6 +472,11 @@ CREATE INDEX "media_unattached" ON "media" USING btree ("stored_at") WHERE not "
 CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_once_key_index" ON "notifications" USING btree ("user_id","once_key");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "reports_user_id_created_at_index" ON "reports" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "reports_vin_user_id_index" ON "reports" USING btree ("vin","user_id");--> statement-breakpoint
+CREATE INDEX "reports_status_created_at_index" ON "reports" USING btree ("status","created_at");--> statement-breakpoint
+CREATE INDEX "reports_created_at_index" ON "reports" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "reports_rendering" ON "reports" USING btree ("render_due_at") WHERE "reports"."render_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "invoices_user_id_sequence_index" ON "invoices" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "invoices_car_id_index" ON "invoices" USING btree ("car_id");--> statement-breakpoint
 CREATE INDEX "invoices_status_due_at_index" ON "invoices" USING btree ("status","due_at");--> statement-breakpoint

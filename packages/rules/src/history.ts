@@ -1,4 +1,3 @@
-import { dayAt } from "./time";
 import type { Damage, OdometerBrand, Source, TitleFlag, TitleType } from "./vocabulary";
 
 /** Worst first. */
@@ -55,6 +54,26 @@ export const VIN_COUNTRIES = [
   "IT",
 ] as const;
 export type VinCountry = (typeof VIN_COUNTRIES)[number];
+
+/** `unread`: a provider's PDF is attached, but none of its facts were entered. */
+export const VERDICTS = ["found", "nothing", "noRecords", "unread"] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
+export const CHECKED_SOURCES = ["A", "B", "vin", "recalls", "provider"] as const;
+export const CHECK_STATES = [
+  "checked",
+  "no_records",
+  "pending",
+  "unavailable",
+  "model_unknown",
+  "not_checked",
+] as const;
+
+export interface SourceCheck {
+  source: (typeof CHECKED_SOURCES)[number];
+  state: (typeof CHECK_STATES)[number];
+  at: string | null;
+}
 
 /** One listing of a car at an auction. */
 export interface Listing {
@@ -127,6 +146,12 @@ export const damagesOf = ({ damage, secondaryDamage }: Listing): Damage[] =>
 const ROUNDING_MILES = 500;
 const PLACEHOLDER_MILES = 10;
 
+/** A provider gives only the day, so within one day the order is unknown. */
+function cameBefore(a: Omit<Reading, "below">, b: Omit<Reading, "below">): boolean {
+  const timed = a.source !== "provider" && b.source !== "provider";
+  return timed ? a.at < b.at : a.at.slice(0, 10) < b.at.slice(0, 10);
+}
+
 /** Every odometer reading from auctions and the provider, oldest first. */
 export function odometerReadings(listings: Listing[], provider: ProviderFacts | null): Reading[] {
   const fromAuctions = listings.flatMap(({ source, lotNumber, at, odometer, odometerBrand }) => {
@@ -143,9 +168,8 @@ export function odometerReadings(listings: Listing[], provider: ProviderFacts | 
   }));
   const readings = [...fromAuctions, ...fromProvider].sort((a, b) => a.at.localeCompare(b.at));
   return readings.map((reading) => {
-    // Two readings of one day could have been taken in either order.
     const [highest] = readings
-      .filter((other) => other.trusted && dayAt(other.at) < dayAt(reading.at))
+      .filter((other) => other.trusted && cameBefore(other, reading))
       .sort((a, b) => b.miles - a.miles);
     const dropped = highest && highest.miles - reading.miles > ROUNDING_MILES;
     return { ...reading, below: dropped ? highest : null };

@@ -1,0 +1,34 @@
+import type { FindingLabel } from "@car-auction/contract/vehicle-history";
+import { count, min } from "drizzle-orm";
+import type { Context } from "../../platform/context";
+import { only } from "../../platform/database/orm";
+import { awaitsStaff } from "./decisions";
+import { appearancesOf, assess } from "./records";
+import { reports } from "./tables";
+
+export { reportStatesFor } from "./orders";
+
+/** Each VIN's findings from our own records, worst first, in one query. */
+export async function findingsFor(
+  ctx: Context,
+  vins: string[],
+): Promise<Map<string, FindingLabel[]>> {
+  const listed = await appearancesOf(ctx, vins);
+  return new Map(
+    vins.map((vin) => [
+      vin,
+      assess(ctx, vin, listed.get(vin)).findings.map(({ kind, severity }) => ({ kind, severity })),
+    ]),
+  );
+}
+
+export async function countReportsWaiting(
+  ctx: Context,
+): Promise<{ count: number; oldestAt: Date | null }> {
+  return only(
+    await ctx.db
+      .select({ count: count(), oldestAt: min(reports.createdAt) })
+      .from(reports)
+      .where(awaitsStaff),
+  );
+}
