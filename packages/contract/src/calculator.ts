@@ -2,9 +2,15 @@ import { STEERINGS } from "@car-auction/rules/customs";
 import { LINE_KEYS } from "@car-auction/rules/pricing";
 import { FUELS, SOURCES, US_STATES, VEHICLE_TYPES } from "@car-auction/rules/vocabulary";
 import { z } from "zod";
-import { day, dollars, queryInt, route } from "./base";
+import { day, dollars, done, id, listOf, moment, queryInt, route, text } from "./base";
+import { lotIdSchema } from "./lot";
 import { rateVersionSchema } from "./rates";
 
+export { calculatorStaffContract } from "./calculator-staff";
+
+export const MAX_SAVED_QUOTES = 50;
+
+export const quoteName = text(80);
 export const modelYear = z.int("modelYear").min(1900, "modelYear").max(2100, "modelYear");
 export const engineSize = z.int("engineSize").min(50, "engineSize").max(20_000, "engineSize");
 
@@ -13,6 +19,31 @@ export const shipmentSchema = z.object({
   vehicleType: z.enum(VEHICLE_TYPES),
   usState: z.enum(US_STATES),
 });
+
+const quotedCarSchema = shipmentSchema.extend({
+  year: modelYear.nullable().default(null),
+  engineCc: engineSize.nullable().default(null),
+  fuel: z.enum(FUELS).nullable().default(null),
+  steering: z.enum(STEERINGS).default("left"),
+  passengerVan: z.boolean().default(false),
+  saleAt: moment.nullable().default(null),
+});
+export type QuotedCarInput = z.infer<typeof quotedCarSchema>;
+
+const quoteToSave = z.object({
+  name: quoteName,
+  lotId: lotIdSchema.nullable().default(null),
+  bid: dollars,
+  car: quotedCarSchema,
+});
+
+const savedQuoteSchema = quoteToSave.extend({
+  id,
+  /** The total on the day of saving. The app shows today's beside it. */
+  savedTotal: z.int(),
+  createdAt: moment,
+});
+export type SavedQuote = z.infer<typeof savedQuoteSchema>;
 
 export const quoteLineSchema = z.object({ key: z.enum(LINE_KEYS), amount: z.int() });
 
@@ -50,8 +81,13 @@ export const calculatorContract = {
         rateVersionId: z.int(),
       }),
     ),
+  saved: route("GET", "/calculator/saved", "Saved quotes, newest first").output(
+    listOf(savedQuoteSchema),
+  ),
+  save: route("POST", "/calculator/saved", "Save a quote").input(quoteToSave).output(savedQuoteSchema),
+  remove: route("DELETE", "/calculator/saved/{id}", "Remove a saved quote")
+    .input(z.object({ id }))
+    .output(done),
 };
 
-export const calculatorStaffContract = {};
-
-export const calculatorErrors = { NO_QUOTE: 422 } as const;
+export const calculatorErrors = { NO_QUOTE: 422, TOO_MANY_QUOTES: 409, RATES_INVALID: 400, RATES_OUTDATED: 409, RATES_UNCHANGED: 409, RATE_SHEET_REFUSED: 400 } as const;

@@ -1,19 +1,19 @@
 import { FEE_PARTS, type Rates } from "@car-auction/rules/rates";
 import { SOURCES, US_STATES, VEHICLE_TYPES } from "@car-auction/rules/vocabulary";
 import { z } from "zod";
-import { day, dollars, moment } from "./base";
+import { dollars, moment } from "./base";
 
 export const MAX_FEE_BANDS = 600;
 export const MAX_SHIPPING_RATES = US_STATES.length * (VEHICLE_TYPES.length + 1);
 
 const figure = (max: number) => z.number("invalid").min(0, "notNegative").max(max, "tooLarge");
-const whole = (max: number) => figure(max).int("wholeNumber");
+const whole = (max: number) => figure(max).int("rates.wholeNumber");
 const percent = figure(100);
-const freight = dollars.min(1, "rateZero").nullable();
+const freight = dollars.pipe(z.int().min(1, "rates.zero")).nullable();
 
 export const feeBandSchema = z.object({
-  source: z.enum(SOURCES, "required"),
-  part: z.enum(FEE_PARTS, "required"),
+  source: z.enum(SOURCES, "rates.source"),
+  part: z.enum(FEE_PARTS, "rates.part"),
   bidFrom: dollars,
   bidTo: dollars.nullable(),
   auctionFee: dollars,
@@ -21,8 +21,8 @@ export const feeBandSchema = z.object({
 });
 
 export const shippingRateSchema = z.object({
-  usState: z.enum(US_STATES, "required"),
-  vehicleType: z.enum(VEHICLE_TYPES).nullable(),
+  usState: z.enum(US_STATES, "rates.state"),
+  vehicleType: z.enum(VEHICLE_TYPES, "rates.vehicleType").nullable(),
   port: z.string().trim().max(60, "tooLong"),
   inland: freight,
   ocean: freight,
@@ -54,8 +54,8 @@ export const ratesSchema = z.object({
   }),
   lari: z
     .object({
-      perDollar: z.number("invalid").min(0.5, "lariRate").max(20, "lariRate"),
-      asOf: day,
+      perDollar: z.number("invalid").min(0.5, "rates.lari").max(20, "rates.lari"),
+      asOf: z.iso.date("rates.day"),
     })
     .nullable(),
 }) satisfies z.ZodType<Rates>;

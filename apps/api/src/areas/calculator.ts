@@ -1,11 +1,12 @@
-import { publishSampleRates } from "../demo/rates";
+import { rateRoutes } from "../features/calculator/staff-routes";
+import { seedDemoRates } from "../demo/rates";
 import { quoteRoutes } from "../features/calculator/routes";
 import { startRates } from "../features/calculator/service";
 import type { Area } from "../platform/area";
 
 export const calculatorArea = {
   routes: quoteRoutes,
-  staffRoutes: {},
+  staffRoutes: rateRoutes,
   start: startRates,
-  seedDemo: (ctx) => publishSampleRates(ctx),
+  seedDemo: seedDemoRates,
 } satisfies Area;

@@ -4,10 +4,10 @@ import {
   expectedArrival,
   isTooOldToRegister,
 } from "@car-auction/rules/customs";
-import { quoteFor } from "@car-auction/rules/pricing";
-import { refusal } from "../../platform/errors";
 import { api } from "../../platform/rpc";
-import { currentRates } from "./service";
+import { signedIn } from "../account/guard";
+import { listSavedQuotes, removeSavedQuote, saveQuote } from "./saved-quotes";
+import { currentRates, requireQuote } from "./service";
 
 function inDollars(
   estimate?: CustomsEstimate | null,
@@ -22,11 +22,7 @@ export const quoteRoutes = {
 
   quote: api.calculator.quote.handler(async ({ context: { ctx }, input }) => {
     const rates = await currentRates(ctx);
-    const { lines, total, missing } = quoteFor(rates, input, input.bid);
-    if (missing) {
-      const { usState, vehicleType } = input;
-      throw refusal("NO_QUOTE", { missing, usState, vehicleType });
-    }
+    const { lines, total } = requireQuote(rates, input, input.bid);
     const arrival = input.arrival ?? expectedArrival(rates, ctx.clock.now());
     const { estimate, edge } = estimateCustoms(rates, input, arrival);
     return {
@@ -37,5 +33,18 @@ export const quoteRoutes = {
       tooOldToRegister: isTooOldToRegister(rates, input),
       rateVersionId: rates.id,
     };
+  }),
+
+  saved: signedIn.calculator.saved.handler(async ({ context: { ctx, user } }) => ({
+    items: await listSavedQuotes(ctx, user.id),
+  })),
+
+  save: signedIn.calculator.save.handler(({ context: { ctx, user }, input }) =>
+    saveQuote(ctx, user.id, input),
+  ),
+
+  remove: signedIn.calculator.remove.handler(async ({ context: { ctx, user }, input }) => {
+    await removeSavedQuote(ctx, user.id, input.id);
+    return { ok: true as const };
   }),
 };

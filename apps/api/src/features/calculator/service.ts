@@ -1,11 +1,12 @@
 import type { RateVersion } from "@car-auction/contract/rates";
 import { type QuoteLine, quoteFor, type Shipment } from "@car-auction/rules/pricing";
+import type { Rates } from "@car-auction/rules/rates";
 import { desc, eq } from "drizzle-orm";
 import { announce, EVERYONE } from "../../platform/changes";
 import { defineChannel, onMissedMessages } from "../../platform/channels";
 import { type Context, perServer, type Tx } from "../../platform/context";
 import { only } from "../../platform/database/orm";
-import { found } from "../../platform/errors";
+import { found, refusal } from "../../platform/errors";
 import { shippedRates } from "./shipped-rates";
 import { type RateVersionRow, rateVersions } from "./tables";
 
@@ -60,7 +61,13 @@ export async function startRates(ctx: Context): Promise<void> {
   };
   ratesChanged.listen(ctx, forget);
   onMissedMessages(ctx, forget);
-  if ((await ctx.db.$count(rateVersions)) > 0) return;
+  if ((await ctx.db.$count(rateVersions)) === 0) await installShippedRates(ctx);
+  if (ctx.config.mode === "live" && (await currentRates(ctx)).shipping.length === 0) {
+    ctx.log.warn("There is no shipping tariff, so buyers get no quotes. Add it at /staff/rates.");
+  }
+}
+
+async function installShippedRates(ctx: Context): Promise<void> {
   await ctx.db
     .insert(rateVersions)
     .values({
@@ -71,6 +78,21 @@ export async function startRates(ctx: Context): Promise<void> {
       publishedAt: ctx.clock.now(),
     })
     .onConflictDoNothing();
+}
+
+/** A quote that has a total, or the refusal that names the missing rate. */
+export function requireQuote(rates: Rates, shipment: Shipment, bid: number): { lines: QuoteLine[]; total: number } {
+  const { lines, total, missing } = quoteFor(rates, shipment, bid);
+  if (missing === null) return { lines, total };
+  const { usState, vehicleType } = shipment;
+  throw refusal("NO_QUOTE", { missing, usState, vehicleType });
+}
+
+/** What staff must still enter before buyers get whole quotes: the tariff and the lari rate. */
+export async function countRatesWaiting(ctx: Context): Promise<{ count: number; oldestAt: Date | null }> {
+  const { shipping, lari, publishedAt } = await currentRates(ctx);
+  const count = Number(shipping.length === 0) + Number(lari === null);
+  return { count, oldestAt: count > 0 ? new Date(publishedAt) : null };
 }
 
 export interface InvoiceLines {
