@@ -115,6 +115,17 @@ CREATE TABLE "rate_versions" (
 	"published_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "saved_quotes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"lot_id" text,
+	"bid" integer NOT NULL,
+	"car" jsonb NOT NULL,
+	"saved_total" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "car_documents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "car_documents_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -419,6 +430,8 @@ ALTER TABLE "hold_changes" ADD CONSTRAINT "hold_changes_user_id_users_id_fk" FOR
 ALTER TABLE "hold_changes" ADD CONSTRAINT "hold_changes_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sale_results" ADD CONSTRAINT "sale_results_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rate_versions" ADD CONSTRAINT "rate_versions_published_by_users_id_fk" FOREIGN KEY ("published_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_quotes" ADD CONSTRAINT "saved_quotes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_quotes" ADD CONSTRAINT "saved_quotes_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "car_documents" ADD CONSTRAINT "car_documents_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "car_documents" ADD CONSTRAINT "car_documents_media_id_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "car_photos" ADD CONSTRAINT "car_photos_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -455,6 +468,7 @@ CREATE INDEX "bids_queued" ON "bids" USING btree ("queued_at") WHERE queued_at i
 CREATE INDEX "bids_awaiting" ON "bids" USING btree ("counter_deadline") WHERE status = 'counter_pending';--> statement-breakpoint
 CREATE INDEX "hold_changes_user_id_id_index" ON "hold_changes" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "sale_results_lot_id_id_index" ON "sale_results" USING btree ("lot_id","id");--> statement-breakpoint
+CREATE INDEX "saved_quotes_user_id_created_at_index" ON "saved_quotes" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "car_documents_car_id_media_id_index" ON "car_documents" USING btree ("car_id","media_id");--> statement-breakpoint
 CREATE INDEX "car_documents_media_id_index" ON "car_documents" USING btree ("media_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "car_photos_car_id_media_id_index" ON "car_photos" USING btree ("car_id","media_id");--> statement-breakpoint

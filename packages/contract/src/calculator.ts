@@ -84,10 +84,19 @@ export const calculatorContract = {
   saved: route("GET", "/calculator/saved", "Saved quotes, newest first").output(
     listOf(savedQuoteSchema),
   ),
-  save: route("POST", "/calculator/saved", "Save a quote").input(quoteToSave).output(savedQuoteSchema),
+  save: route("POST", "/calculator/saved", "Save a quote")
+    .input(quoteToSave)
+    .output(savedQuoteSchema),
   remove: route("DELETE", "/calculator/saved/{id}", "Remove a saved quote")
     .input(z.object({ id }))
     .output(done),
 };
 
-export const calculatorErrors = { NO_QUOTE: 422, TOO_MANY_QUOTES: 409, RATES_INVALID: 400, RATES_OUTDATED: 409, RATES_UNCHANGED: 409, RATE_SHEET_REFUSED: 400 } as const;
+export const calculatorErrors = {
+  NO_QUOTE: 422,
+  TOO_MANY_QUOTES: 409,
+  RATES_INVALID: 400,
+  RATES_OUTDATED: 409,
+  RATES_UNCHANGED: 409,
+  RATE_SHEET_REFUSED: 400,
+} as const;

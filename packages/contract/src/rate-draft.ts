@@ -18,7 +18,8 @@ export interface RateDraft {
   rules: Record<RuleName, string>;
 }
 export type Cells<Row> = Record<keyof Row, string>;
-export type Reading<Value> = { value: Value; problems: [] } | { value: null; problems: RateProblem[] };
+export type Reading<Value> =
+  { value: Value; problems: [] } | { value: null; problems: RateProblem[] };
 
 const NEGATIVE = /^(?:\$\s*)?[-−–]\s*(?<signed>.+)$|^\((?<bracketed>.+)\)$/;
 const DECIMAL = /^(?<number>-?\d*[.,]?\d+)\s*(?:%|₾|gel)?$/i;
@@ -78,7 +79,13 @@ const feeCells = z
   .pipe(feeBandSchema);
 
 const shippingCells = z
-  .object({ usState: z.string(), vehicleType: words, port: z.string(), inland: whole, ocean: whole })
+  .object({
+    usState: z.string(),
+    vehicleType: words,
+    port: z.string(),
+    inland: whole,
+    ocean: whole,
+  })
   .transform((rate): unknown => rate)
   .pipe(shippingRateSchema);
 
@@ -163,8 +170,9 @@ export const readFeeCells = (rows: RateDraft["fees"]): Reading<FeeBand[]> =>
 export const readShippingCells = (rows: RateDraft["shipping"]): Reading<ShippingRate[]> =>
   read("shipping", z.array(shippingCells), rows, findRepeatedRoutes);
 
-export const readRuleCells = (rules: RateDraft["rules"]): Reading<Omit<Rates, "fees" | "shipping">> =>
-  read("rules", ruleCells, rules);
+export const readRuleCells = (
+  rules: RateDraft["rules"],
+): Reading<Omit<Rates, "fees" | "shipping">> => read("rules", ruleCells, rules);
 
 export function readDraft(draft: RateDraft): Reading<Rates> {
   const fees = readFeeCells(draft.fees);

@@ -19,7 +19,12 @@ export type BudgetAnswer =
   | { obstacle: "tooSmall"; needed: number };
 
 /** The highest bid whose total, as it is shown in the budget's currency, fits the budget. */
-export function bidForBudget(rates: Rates, car: QuotedCar, budget: Budget, now: Moment): BudgetAnswer {
+export function bidForBudget(
+  rates: Rates,
+  car: QuotedCar,
+  budget: Budget,
+  now: Moment,
+): BudgetAnswer {
   const costOf = (bid: number): number | null => {
     const shown = showQuote(fullQuoteFor(rates, car, bid, now), budget.lari);
     return budget.coversCustoms ? shown.withCustoms : shown.total;

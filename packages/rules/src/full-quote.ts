@@ -54,4 +54,3 @@ export function showQuote(quote: FullQuote, lari: LariRate | null): ShownQuote {
     withCustomsAtEdge: onTop(customsAtEdge),
   };
 }
-

@@ -44,7 +44,12 @@ function rowChanges<Row extends object>(
   const olds = new Map(oldRows.map((row) => [keyOf(row), row]));
   const news = new Map(newRows.map((row) => [keyOf(row), row]));
   return [...new Map([...olds, ...news])]
-    .map(([key, row]) => ({ key, row, before: olds.get(key) ?? null, after: news.get(key) ?? null }))
+    .map(([key, row]) => ({
+      key,
+      row,
+      before: olds.get(key) ?? null,
+      after: news.get(key) ?? null,
+    }))
     .filter(({ before, after }) => !before || !after || differingFields(before, after).length > 0);
 }
 

@@ -28,7 +28,11 @@ function bandFault(band: FeeBand, before: FeeBand | undefined, isLast: boolean):
     return { field: "bidFrom", reason: "rates.overlap", params: { from: before?.bidFrom ?? 0 } };
   }
   if (band.bidFrom > expected) {
-    return { field: "bidFrom", reason: "rates.gap", params: { from: expected, to: band.bidFrom - 1 } };
+    return {
+      field: "bidFrom",
+      reason: "rates.gap",
+      params: { from: expected, to: band.bidFrom - 1 },
+    };
   }
   if (isLast && band.bidTo !== null) {
     return { field: "bidTo", reason: "rates.noLastBand", params: { to: band.bidTo } };

@@ -1,7 +1,7 @@
-import { rateRoutes } from "../features/calculator/staff-routes";
 import { seedDemoRates } from "../demo/rates";
 import { quoteRoutes } from "../features/calculator/routes";
 import { startRates } from "../features/calculator/service";
+import { rateRoutes } from "../features/calculator/staff-routes";
 import type { Area } from "../platform/area";
 
 export const calculatorArea = {

@@ -32,7 +32,15 @@ const VALUE_SHOWN = 40;
 // A spreadsheet stores a cell that shows 6% as 0.06.
 const BARE_FRACTION = /^0?[.,]0*[1-9]\d*$/;
 const FORMULA_GUARD = /^'(?=[=+\-@|])/;
-const DAY_FORMATS = ["yyyy-M-d", "yyyy/M/d", "d.M.yyyy", "d/M/yyyy", "M/d/yyyy", "d MMM yyyy", "MMM d, yyyy"];
+const DAY_FORMATS = [
+  "yyyy-M-d",
+  "yyyy/M/d",
+  "d.M.yyyy",
+  "d/M/yyyy",
+  "M/d/yyyy",
+  "d MMM yyyy",
+  "MMM d, yyyy",
+];
 
 function refuseIfAny(problems: SheetProblem[]): void {
   const byCell = new Map(problems.map((problem) => [`${problem.line} ${problem.column}`, problem]));
@@ -43,10 +51,20 @@ function refuseIfAny(problems: SheetProblem[]): void {
   const [first] = shown;
   if (!first) return;
   const cause = localeOf("en").lookUp(`validation.${first.reason}`, first.params);
-  throw refusal("RATE_SHEET_REFUSED", { line: first.line, cause, count: byCell.size, problems: shown });
+  throw refusal("RATE_SHEET_REFUSED", {
+    line: first.line,
+    cause,
+    count: byCell.size,
+    problems: shown,
+  });
 }
 
-function problemAt(row: TableRow<string>, column: string, reason: string, params?: SheetProblem["params"]): SheetProblem {
+function problemAt(
+  row: TableRow<string>,
+  column: string,
+  reason: string,
+  params?: SheetProblem["params"],
+): SheetProblem {
   return { line: row.line, column, value: row.cells[column] ?? "", reason, params };
 }
 
@@ -99,7 +117,9 @@ function isoDay(text: string): string {
   const withoutTime = text.replace(/[ T]\d+:.*$/, "");
   const dates = DAY_FORMATS.map((pattern) => parse(withoutTime, pattern, 0));
   const days = new Set(
-    dates.filter((date) => isValid(date) && date.getFullYear() >= 2000).map((date) => format(date, "yyyy-MM-dd")),
+    dates
+      .filter((date) => isValid(date) && date.getFullYear() >= 2000)
+      .map((date) => format(date, "yyyy-MM-dd")),
   );
   return days.size === 1 ? [...days].join() : text;
 }
@@ -119,7 +139,10 @@ export async function readRuleSheet(file: Blob, current: Rates): Promise<Record<
   refuseIfAny(problems);
 
   const typed = Object.fromEntries(
-    [...rows].map(([name, { cells }]) => [name, name === "lariDate" ? isoDay(cells.value) : cells.value]),
+    [...rows].map(([name, { cells }]) => [
+      name,
+      name === "lariDate" ? isoDay(cells.value) : cells.value,
+    ]),
   );
   // A new lari rate never inherits the old one's date.
   if ("lariPerDollar" in typed) typed.lariDate ??= "";

@@ -33,7 +33,11 @@ export function saveQuote(
     if (quote.lotId !== null) await getLot(tx, quote.lotId);
     const { total } = requireQuote(await latestRates(tx), quote.car, quote.bid);
     // The lock makes saves that arrive together count each other.
-    await tx.db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
+    await tx.db
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, userId))
+      .for("no key update");
     if ((await tx.db.$count(savedQuotes, eq(savedQuotes.userId, userId))) >= MAX_SAVED_QUOTES) {
       throw refusal("TOO_MANY_QUOTES", { limit: MAX_SAVED_QUOTES });
     }

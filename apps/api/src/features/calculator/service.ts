@@ -81,7 +81,11 @@ async function installShippedRates(ctx: Context): Promise<void> {
 }
 
 /** A quote that has a total, or the refusal that names the missing rate. */
-export function requireQuote(rates: Rates, shipment: Shipment, bid: number): { lines: QuoteLine[]; total: number } {
+export function requireQuote(
+  rates: Rates,
+  shipment: Shipment,
+  bid: number,
+): { lines: QuoteLine[]; total: number } {
   const { lines, total, missing } = quoteFor(rates, shipment, bid);
   if (missing === null) return { lines, total };
   const { usState, vehicleType } = shipment;
@@ -89,7 +93,9 @@ export function requireQuote(rates: Rates, shipment: Shipment, bid: number): { l
 }
 
 /** What staff must still enter before buyers get whole quotes: the tariff and the lari rate. */
-export async function countRatesWaiting(ctx: Context): Promise<{ count: number; oldestAt: Date | null }> {
+export async function countRatesWaiting(
+  ctx: Context,
+): Promise<{ count: number; oldestAt: Date | null }> {
   const { shipping, lari, publishedAt } = await currentRates(ctx);
   const count = Number(shipping.length === 0) + Number(lari === null);
   return { count, oldestAt: count > 0 ? new Date(publishedAt) : null };

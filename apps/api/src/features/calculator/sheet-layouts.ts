@@ -1,8 +1,14 @@
 import { RULE_NAMES } from "@car-auction/contract/rate-draft";
-import { localeOf } from "@car-auction/locales/all";
 import type { MessageKey } from "@car-auction/locales";
+import { localeOf } from "@car-auction/locales/all";
 import { FEE_PARTS, type FeeBand, type ShippingRate } from "@car-auction/rules/rates";
-import { LANGUAGES, SOURCE_NAMES, SOURCES, US_STATES, VEHICLE_TYPES } from "@car-auction/rules/vocabulary";
+import {
+  LANGUAGES,
+  SOURCE_NAMES,
+  SOURCES,
+  US_STATES,
+  VEHICLE_TYPES,
+} from "@car-auction/rules/vocabulary";
 import { headerKey, type TableLayout } from "../../platform/tables-in/layout";
 
 function inEveryLanguage(key: MessageKey): string[] {
@@ -10,7 +16,10 @@ function inEveryLanguage(key: MessageKey): string[] {
 }
 
 /** A column's headers: the one that exports use, other spellings, then the back office's own. */
-function headers(field: keyof FeeBand | keyof ShippingRate | "rule" | "value", ...names: string[]): string[] {
+function headers(
+  field: keyof FeeBand | keyof ShippingRate | "rule" | "value",
+  ...names: string[]
+): string[] {
   return [...names, field, ...inEveryLanguage(`staff.calculator.column.${field}`)];
 }
 
@@ -48,21 +57,27 @@ function codeReader<Code extends string>(
   namesOf: (code: Code) => string[],
 ): (text: string) => string {
   const byName = new Map(
-    codes.flatMap((code) => [code, ...namesOf(code)].map((name) => [headerKey(name), code] as const)),
+    codes.flatMap((code) =>
+      [code, ...namesOf(code)].map((name) => [headerKey(name), code] as const),
+    ),
   );
-  return (text) => byName.get(headerKey(text)) ?? text;
+  return (text) => byName.get(headerKey(text) || text) ?? text;
 }
 
 export const sourceCode = codeReader(SOURCES, (source) => [
   SOURCE_NAMES[source],
   ...(source === "B" ? ["IAAI"] : []),
 ]);
-export const partCode = codeReader(FEE_PARTS, (part) => inEveryLanguage(`calculator.feePart.${part}`));
+export const partCode = codeReader(FEE_PARTS, (part) =>
+  inEveryLanguage(`calculator.feePart.${part}`),
+);
 export const stateCode = codeReader(US_STATES, (state) => [
   ...inEveryLanguage(`lot.state.${state}`),
   ...(state === "DC" ? ["Washington DC"] : []),
 ]);
-export const ruleCode = codeReader(RULE_NAMES, (rule) => inEveryLanguage(`staff.calculator.rule.${rule}`));
+export const ruleCode = codeReader(RULE_NAMES, (rule) =>
+  inEveryLanguage(`staff.calculator.rule.${rule}`),
+);
 export const vehicleTypeCode = codeReader(["", ...VEHICLE_TYPES], (type) =>
   type === ""
     ? ["all", "any", ...inEveryLanguage("staff.calculator.anyType")]

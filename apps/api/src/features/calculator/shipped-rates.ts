@@ -10,7 +10,12 @@ const read = (name: string): Promise<string> => readFile(join(paths.data, "rates
 /** The auctions' fees and Georgia's customs rules. Shipping and the lari rate are the operator's. */
 export async function shippedRates(): Promise<Rates> {
   const fees = await readFeeSheet(new Blob([await read("fees.csv")]), { part: "buyer" });
-  return ratesSchema.parse({ ...JSON.parse(await read("rules.json")), fees, shipping: [], lari: null });
+  return ratesSchema.parse({
+    ...JSON.parse(await read("rules.json")),
+    fees,
+    shipping: [],
+    lari: null,
+  });
 }
 
 /** The shipped rates with the demo's tariff and lari rate. */

@@ -21,7 +21,9 @@ export const savedQuotes = pgTable(
   "saved_quotes",
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid().notNull().references(() => users.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
     name: text().notNull(),
     lotId: text().references(() => lots.id),
     bid: integer().notNull(),

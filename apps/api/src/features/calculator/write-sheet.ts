@@ -12,7 +12,10 @@ type Cell = string | number | null;
 
 const XLSX = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
-function laidOut<Field extends string>(layout: TableLayout<Field>, rows: Record<Field, Cell>[]): Cell[][] {
+function laidOut<Field extends string>(
+  layout: TableLayout<Field>,
+  rows: Record<Field, Cell>[],
+): Cell[][] {
   const fields = Object.keys(layout.columns) as Field[];
   return [
     fields.map((field) => layout.columns[field][0] ?? field),
@@ -23,17 +26,29 @@ function laidOut<Field extends string>(layout: TableLayout<Field>, rows: Record<
 function rowsOf(rates: RateVersion, table: RateTable): Cell[][] {
   if (table === "shipping") return laidOut(SHIPPING_LAYOUT, rates.shipping);
   if (table === "fees") {
-    return laidOut(FEE_LAYOUT, rates.fees.map((band) => ({ ...band, source: SOURCE_NAMES[band.source] })));
+    return laidOut(
+      FEE_LAYOUT,
+      rates.fees.map((band) => ({ ...band, source: SOURCE_NAMES[band.source] })),
+    );
   }
-  return laidOut(RULE_LAYOUT, Object.entries(rulesOf(rates)).map(([rule, value]) => ({ rule, value })));
+  return laidOut(
+    RULE_LAYOUT,
+    Object.entries(rulesOf(rates)).map(([rule, value]) => ({ rule, value })),
+  );
 }
 
 /** A sheet that `readSheet` takes back unchanged. Text is never left to run as a formula. */
-export async function writeSheet(rates: RateVersion, table: RateTable, format: SheetFormat): Promise<File> {
+export async function writeSheet(
+  rates: RateVersion,
+  table: RateTable,
+  format: SheetFormat,
+): Promise<File> {
   const rows = rowsOf(rates, table);
   const name = `${table}-v${rates.id}.${format}`;
   if (format === "csv") {
-    return new File([writeCsv(rows, { bom: true, escapeFormulae: true })], name, { type: "text/csv" });
+    return new File([writeCsv(rows, { bom: true, escapeFormulae: true })], name, {
+      type: "text/csv",
+    });
   }
   const workbook = await writeXlsx({ sheets: [{ name: table, rows, freezePane: { rows: 1 } }] });
   return new File([new Uint8Array(workbook)], name, { type: XLSX });
