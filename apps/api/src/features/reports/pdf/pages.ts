@@ -70,7 +70,8 @@ function drawOdometer({ pdf, t, format, words, history }: Sheet): void {
 
 function drawTimeline({ pdf, t, words, history }: Sheet, photos: ReportPhotos): void {
   const newestFirst = history.appearances.toReversed().map((appearance) => {
-    const pictures = (photos.get(appearance) ?? []).map((bytes) => ({ bytes }));
+    const own = appearance.photos.length > 0 ? photos.get(appearance.lotId) : undefined;
+    const pictures = (own ?? []).map((bytes) => ({ bytes }));
     return {
       appearance,
       pictures,

@@ -1,27 +1,26 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Appearance } from "@car-auction/contract/vehicle-history";
 import { SECOND } from "@car-auction/rules/time";
+import { inArray } from "drizzle-orm";
 import type { Context } from "../../../platform/context";
 import { readLotPhoto } from "../../lot-photos/service";
-import { getLot } from "../../lots/service";
+import { type LotRow, lots } from "../../lots/tables";
 
 export const PHOTOS_PER_APPEARANCE = 4;
 const ILLUSTRATED_APPEARANCES = 8;
 const PHOTO_WAIT = 8 * SECOND;
 
-export type ReportPhotos = Map<Appearance, Buffer[]>;
+/** JPEGs by lot id. */
+export type ReportPhotos = Map<string, Buffer[]>;
 
-async function photosOf(ctx: Context, { lotId, photos }: Appearance): Promise<Buffer[]> {
-  const lot = await getLot(ctx, lotId);
+async function photosOf(ctx: Context, lot: LotRow): Promise<[string, Buffer[]]> {
   const tooLate = sleep(PHOTO_WAIT, null, { ref: false });
   const read = await Promise.all(
-    photos
-      .slice(0, PHOTOS_PER_APPEARANCE)
-      .map((_, position) =>
-        Promise.race([readLotPhoto(ctx, lot, position, "thumb").catch(() => null), tooLate]),
-      ),
+    Array.from({ length: PHOTOS_PER_APPEARANCE }, (_, position) =>
+      Promise.race([readLotPhoto(ctx, lot, position, "thumb").catch(() => null), tooLate]),
+    ),
   );
-  return read.filter((photo) => photo !== null);
+  return [lot.id, read.filter((photo) => photo !== null)];
 }
 
 /** Photos of the latest appearances. One that the auction no longer serves is left out. */
@@ -29,10 +28,10 @@ export async function readReportPhotos(
   ctx: Context,
   appearances: Appearance[],
 ): Promise<ReportPhotos> {
-  const illustrated = appearances
+  const lotIds = appearances
     .filter(({ photos }) => photos.length > 0)
-    .slice(-ILLUSTRATED_APPEARANCES);
-  return new Map(
-    await Promise.all(illustrated.map(async (one) => [one, await photosOf(ctx, one)] as const)),
-  );
+    .slice(-ILLUSTRATED_APPEARANCES)
+    .map(({ lotId }) => lotId);
+  const illustrated = await ctx.db.select().from(lots).where(inArray(lots.id, lotIds));
+  return new Map(await Promise.all(illustrated.map((lot) => photosOf(ctx, lot))));
 }
