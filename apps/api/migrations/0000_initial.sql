@@ -339,6 +339,7 @@ CREATE TABLE "invoices" (
 	"due_at" timestamp (3) with time zone NOT NULL,
 	"status" text NOT NULL,
 	"void_reason" text,
+	"reminded" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "invoices_sequence_unique" UNIQUE("sequence"),
 	CONSTRAINT "invoice_not_overpaid" CHECK ("invoices"."paid_amount" between 0 and "invoices"."total")
@@ -363,7 +364,7 @@ CREATE TABLE "transactions" (
 	"amount" integer NOT NULL,
 	"requested_amount" integer,
 	"status" text NOT NULL,
-	"receipt_url" text,
+	"receipt_id" uuid,
 	"reference" text NOT NULL,
 	"bank_reference" text,
 	"invoice_id" uuid,
@@ -448,9 +449,11 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "reports" ADD CONSTRAINT "reports_provider_file_id_media_id_fk" FOREIGN KEY ("provider_file_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deposits" ADD CONSTRAINT "deposits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_deposits_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."deposits"("user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_transaction_id_transactions_id_fk" FOREIGN KEY ("transaction_id") REFERENCES "public"."transactions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_receipt_id_media_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -500,7 +503,14 @@ CREATE INDEX "transactions_user_id_sequence_index" ON "transactions" USING btree
 CREATE INDEX "transactions_user_id_type_sequence_index" ON "transactions" USING btree ("user_id","type","sequence");--> statement-breakpoint
 CREATE INDEX "transactions_status_type_sequence_index" ON "transactions" USING btree ("status","type","sequence");--> statement-breakpoint
 CREATE INDEX "transactions_invoice_id_index" ON "transactions" USING btree ("invoice_id");--> statement-breakpoint
+CREATE INDEX "transactions_reference_index" ON "transactions" USING btree ("reference");--> statement-breakpoint
 CREATE INDEX "transactions_pending" ON "transactions" USING btree ("user_id") WHERE "transactions"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "reminder_checks_check_at_index" ON "reminder_checks" USING btree ("check_at");--> statement-breakpoint
 CREATE INDEX "watch_items_lot_id_index" ON "watch_items" USING btree ("lot_id");--> statement-breakpoint
-CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE FUNCTION refuse_ledger_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+	RAISE EXCEPTION 'The ledger is append-only: correct a mistake with a new entry';
+END $$;--> statement-breakpoint
+CREATE TRIGGER ledger_entries_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON "ledger_entries"
+	FOR EACH STATEMENT EXECUTE FUNCTION refuse_ledger_change();

@@ -58,3 +58,24 @@ export const invoiceSchema = z.object({
   createdAt: moment,
 });
 export type Invoice = z.infer<typeof invoiceSchema>;
+
+export const invoiceDetailSchema = invoiceSchema.extend({
+  /** The latest, at most a page. */
+  payments: z.array(transactionSchema),
+  /** Signed, and short-lived. */
+  pdfUrl: z.string(),
+});
+export type InvoiceDetail = z.infer<typeof invoiceDetailSchema>;
+
+export const moneySchema = z.object({
+  balance: z.int(),
+  /** Never below zero. */
+  buyingPower: z.int(),
+  /** The sum of the max bids that are still open. */
+  held: z.int(),
+  owed: z.int(),
+  pendingTopUps: z.int(),
+  pendingRefunds: z.int(),
+  refundable: z.int(),
+});
+export type Money = z.infer<typeof moneySchema>;

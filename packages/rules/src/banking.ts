@@ -23,3 +23,15 @@ export function personalReference(depositNumber: number): string {
   const check = 98 - mod97(`${depositNumber}00`);
   return `CA${depositNumber}${String(check).padStart(2, "0")}`;
 }
+
+/** The deposit that a typed personal reference names, or null if its check digits do not fit. */
+export function depositNumberOf(typed: string): number | null {
+  const reference = normalizeBankCode(typed).replaceAll("-", "");
+  const number = Number(/^CA(\d{5,9})\d{2}$/.exec(reference)?.[1]);
+  return number && personalReference(number) === reference ? number : null;
+}
+
+/** An IBAN as it is printed: in fours. */
+export function groupIban(iban: string): string {
+  return iban.replace(/.{4}(?=.)/g, "$& ");
+}

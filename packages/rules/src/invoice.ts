@@ -1,6 +1,7 @@
 import { type Moment, toMillis } from "./time";
 
 export const BUSINESS_DAYS_TO_PAY = 3;
+export const MAX_INVOICE_LINES = 30;
 
 export const INVOICE_STATUSES = ["open", "overdue", "paid", "void"] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];

@@ -1,12 +1,19 @@
+import type { BankDetails, Holiday } from "@car-auction/contract/settings";
 import { addBusinessDays } from "@car-auction/rules/business-days";
 import { dayAt } from "@car-auction/rules/time";
 import { gte } from "drizzle-orm";
 import type { Context } from "../../platform/context";
-import { holidays } from "./tables";
+import { bankDetails, holidays } from "./tables";
 
-const MAX_HOLIDAYS = 200;
+export const MAX_HOLIDAYS = 200;
 
-export function listComingHolidays(ctx: Context): Promise<(typeof holidays.$inferSelect)[]> {
+/** Null until staff have entered them. */
+export async function readBankDetails(ctx: Context): Promise<BankDetails | null> {
+  const [bank] = await ctx.db.select().from(bankDetails);
+  return bank ?? null;
+}
+
+export function listComingHolidays(ctx: Context): Promise<Holiday[]> {
   return ctx.db
     .select()
     .from(holidays)

@@ -1,9 +1,10 @@
-import { personalReference } from "@car-auction/rules/banking";
+import { depositNumberOf, personalReference } from "@car-auction/rules/banking";
 import { eq } from "drizzle-orm";
 import { announce, STAFF } from "../../platform/changes";
 import type { Context, Tx } from "../../platform/context";
 import { only } from "../../platform/database/orm";
-import { refusal } from "../../platform/errors";
+import { inTransaction } from "../../platform/database/transaction";
+import { found, refusal } from "../../platform/errors";
 import {
   type DepositRow,
   deposits,
@@ -79,7 +80,8 @@ export async function addTransaction(tx: Tx, values: NewTransaction): Promise<Tr
   );
 }
 
-export interface Posting extends Pick<NewTransaction, "userId" | "invoiceId" | "reference"> {
+export interface Posting
+  extends Pick<NewTransaction, "userId" | "invoiceId" | "reference" | "uncoveredBids"> {
   /** Below zero takes money out. */
   amount: number;
   reason: string;
@@ -102,4 +104,18 @@ export async function setPause(tx: Tx, userId: string, pauseReason: string | nul
   await lockDeposit(tx, userId);
   await tx.db.update(deposits).set({ pauseReason }).where(eq(deposits.userId, userId));
   announceMoney(tx, userId);
+}
+
+/** Opens the buyer's deposit if this is the first call for it. */
+export async function readReference(ctx: Context, userId: string): Promise<string> {
+  const { number } = await inTransaction(ctx, (tx) => lockDeposit(tx, userId));
+  return personalReference(number);
+}
+
+export async function findOwnerOfReference(ctx: Context, typed: string): Promise<string> {
+  const [deposit] = await ctx.db
+    .select()
+    .from(deposits)
+    .where(eq(deposits.number, depositNumberOf(typed) ?? 0));
+  return found(deposit, "REFERENCE_UNKNOWN").userId;
 }

@@ -58,7 +58,10 @@ export async function updateInvoice(
   tx: Tx,
   invoice: InvoiceRow,
   changes: Partial<
-    Pick<InvoiceRow, "items" | "total" | "paidAmount" | "dueAt" | "status" | "voidReason">
+    Pick<
+      InvoiceRow,
+      "items" | "total" | "paidAmount" | "dueAt" | "status" | "voidReason" | "reminded"
+    >
   >,
 ): Promise<InvoiceRow> {
   await tx.db.update(invoices).set(changes).where(eq(invoices.id, invoice.id));

@@ -5,9 +5,21 @@ import type {
 } from "@car-auction/contract/money";
 import type { InvoiceLine, InvoiceStatus } from "@car-auction/rules/invoice";
 import { sql } from "drizzle-orm";
-import { bigint, check, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { instant } from "../../platform/database/orm";
 import { users } from "../account/tables";
+import { cars } from "../cars/tables";
+import { media } from "../media/tables";
 
 /** A buyer's row is also the lock on everything that depends on their money. */
 export const deposits = pgTable(
@@ -35,7 +47,9 @@ export const invoices = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    carId: uuid().notNull(),
+    carId: uuid()
+      .notNull()
+      .references(() => cars.id),
     /** As it was at issue: an invoice does not follow later changes to the lot. */
     carName: text().notNull(),
     /** The winning price on the invoice for a purchase; null on one for later costs. */
@@ -46,6 +60,7 @@ export const invoices = pgTable(
     dueAt: instant().notNull(),
     status: text().$type<InvoiceStatus>().notNull(),
     voidReason: text(),
+    reminded: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -57,6 +72,9 @@ export const invoices = pgTable(
   ],
 );
 export type InvoiceRow = typeof invoices.$inferSelect;
+
+// Literals rather than parameters, so that the planner can match the partial index.
+export const invoiceIsUnpaid = sql`${invoices.status} in ('open', 'overdue')`;
 
 export const transactions = pgTable(
   "transactions",
@@ -71,7 +89,7 @@ export const transactions = pgTable(
     amount: integer().notNull(),
     requestedAmount: integer(),
     status: text().$type<TransactionStatus>().notNull(),
-    receiptUrl: text(),
+    receiptId: uuid().references(() => media.id),
     reference: text().notNull(),
     bankReference: text().unique(),
     invoiceId: uuid().references(() => invoices.id),
@@ -86,6 +104,7 @@ export const transactions = pgTable(
     index().on(table.userId, table.type, table.sequence),
     index().on(table.status, table.type, table.sequence),
     index().on(table.invoiceId),
+    index().on(table.reference),
     index("transactions_pending").on(table.userId).where(sql`${table.status} = 'pending'`),
   ],
 );
