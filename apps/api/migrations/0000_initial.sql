@@ -300,6 +300,16 @@ CREATE TABLE "reports" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "saved_searches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"search" jsonb NOT NULL,
+	"time_zone" text NOT NULL,
+	"alerts" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "bank_details" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"beneficiary" text NOT NULL,
@@ -447,6 +457,7 @@ ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_user
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_provider_file_id_media_id_fk" FOREIGN KEY ("provider_file_id") REFERENCES "public"."media"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deposits" ADD CONSTRAINT "deposits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -494,6 +505,7 @@ CREATE INDEX "reports_vin_user_id_index" ON "reports" USING btree ("vin","user_i
 CREATE INDEX "reports_status_created_at_index" ON "reports" USING btree ("status","created_at");--> statement-breakpoint
 CREATE INDEX "reports_created_at_index" ON "reports" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "reports_rendering" ON "reports" USING btree ("render_due_at") WHERE "reports"."render_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "saved_searches_user_id_index" ON "saved_searches" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invoices_user_id_sequence_index" ON "invoices" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "invoices_car_id_index" ON "invoices" USING btree ("car_id");--> statement-breakpoint
 CREATE INDEX "invoices_status_due_at_index" ON "invoices" USING btree ("status","due_at");--> statement-breakpoint

@@ -1,3 +1,18 @@
+import { seedDemoSearches } from "../demo/saved-searches";
+import { repriceDaily, startIndex } from "../features/search/live-index";
+import { searchRoutes } from "../features/search/routes";
+import { alertAfterImports, alertNewMatches } from "../flows/saved-searches/alerts";
+import { savedSearchRoutes } from "../flows/saved-searches/routes";
 import type { Area } from "../platform/area";
 
-export const searchArea = { routes: {}, staffRoutes: {} } satisfies Area;
+export const searchArea = {
+  routes: { ...searchRoutes, ...savedSearchRoutes },
+  staffRoutes: {},
+  jobs: [alertNewMatches],
+  sweeps: [repriceDaily],
+  start(ctx) {
+    alertAfterImports(ctx);
+    return startIndex(ctx);
+  },
+  seedDemo: seedDemoSearches,
+} satisfies Area;

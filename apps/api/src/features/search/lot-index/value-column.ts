@@ -1,0 +1,77 @@
+import { Bitset, withRoom } from "./bitset";
+
+/** One value a slot, each distinct value stored once under a small number, its code. */
+export class ValueColumn<Value> {
+  readonly values: Value[] = [];
+  protected codes = new Int32Array(0);
+  private readonly codeByKey = new Map<unknown, number>();
+
+  /** Values with one key are the same value, and the first one seen stands for them all. */
+  set(slot: number, value: Value, key: unknown = value): void {
+    let code = this.codeByKey.get(key);
+    if (code === undefined) {
+      code = this.values.push(value) - 1;
+      this.codeByKey.set(key, code);
+    }
+    this.assign(slot, code);
+  }
+
+  protected assign(slot: number, code: number): void {
+    if (slot >= this.codes.length) this.codes = withRoom(this.codes, slot);
+    this.codes[slot] = code;
+  }
+
+  codeAt(slot: number): number {
+    return this.codes[slot] as number;
+  }
+
+  codeOf(key: unknown): number | undefined {
+    return this.codeByKey.get(key);
+  }
+
+  get(slot: number): Value {
+    return this.values[this.codes[slot] as number] as Value;
+  }
+
+  /** How many of these slots hold each code. */
+  tally(slots: Int32Array): Int32Array {
+    const { codes } = this;
+    const counts = new Int32Array(this.values.length);
+    for (let at = 0; at < slots.length; at++) {
+      const code = codes[slots[at] as number] as number;
+      counts[code] = (counts[code] as number) + 1;
+    }
+    return counts;
+  }
+
+  /** The candidates whose code is marked in `wanted`. */
+  select(candidates: Bitset, wanted: Uint8Array): Bitset {
+    const { codes } = this;
+    const slots = candidates.slots();
+    const words = new Int32Array(candidates.words.length);
+    for (let at = 0; at < slots.length; at++) {
+      const slot = slots[at] as number;
+      const bit = (wanted[codes[slot] as number] as number) << slot;
+      words[slot >>> 5] = (words[slot >>> 5] as number) | bit;
+    }
+    return new Bitset(words);
+  }
+}
+
+/** A column of few values that also keeps the set of slots holding each. */
+export class SetColumn<Value> extends ValueColumn<Value> {
+  private readonly holders: Bitset[] = [];
+
+  protected override assign(slot: number, code: number): void {
+    this.holders[this.codes[slot] ?? 0]?.remove(slot);
+    super.assign(slot, code);
+    this.holders[code] ??= new Bitset();
+    this.holders[code].add(slot);
+  }
+
+  /** The slots that hold any of these keys. The caller must not change the set. */
+  anyOf(keys: unknown[]): Bitset {
+    const sets = keys.flatMap((key) => this.holders[this.codeOf(key) ?? -1] ?? []);
+    return sets.length === 1 ? (sets[0] as Bitset) : Bitset.union(sets);
+  }
+}

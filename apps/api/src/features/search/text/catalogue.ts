@@ -1,0 +1,109 @@
+import { nameKey } from "@car-auction/rules/search";
+import type { Bitset } from "../lot-index/bitset";
+import { SetColumn, ValueColumn } from "../lot-index/value-column";
+import { Lexicon, partsOf } from "./lexicon";
+
+interface Named {
+  make: string;
+  model: string;
+  modelGroup: string | null;
+  trim: string | null;
+}
+
+/** A name as it is offered in lists, with the key that its other spellings share. */
+export interface Name {
+  key: string;
+  label: string;
+}
+
+/** One spelling of one make, model and trim. */
+export interface Variant {
+  make: string;
+  model: string;
+  trim: string | null;
+  makeName: Name;
+  /** The model, then its family if it has one. */
+  modelNames: Name[];
+  modelsKey: string;
+}
+
+/** Only Copart names families, so the two makes that number their models get theirs by rule. */
+function familyOf({ make, model, modelGroup }: Named): string | null {
+  const makeKey = nameKey(make);
+  const series = makeKey === "bmw" && /^M?([1-8])\d\d(?!\d)/i.exec(model)?.[1];
+  if (series) return `${series} Series`;
+  const letters = makeKey.startsWith("mercedes") && /^([A-Z]{1,3})[ -]?\d{2,3}/i.exec(model)?.[1];
+  if (modelGroup || !letters || letters === "AMG") return modelGroup;
+  return `${letters.toUpperCase()}-Class`;
+}
+
+/** The make, model and trim of every lot, and the words by which they are found. */
+export class Catalogue {
+  readonly variants = new ValueColumn<Variant>();
+  readonly makes = new SetColumn<Name>();
+  readonly models = new ValueColumn<Name[]>();
+  readonly lexicon = new Lexicon();
+  private readonly makeNames = new Map<string, Name>();
+  private readonly modelNames = new Map<string, Name>();
+  private readonly variantsByModel = new Map<string, number[]>();
+
+  set(slot: number, lot: Named): void {
+    const spelling = `${lot.make}\n${lot.model}\n${lot.modelGroup}\n${lot.trim}`;
+    const variant = this.variants.values[this.variants.codeOf(spelling) ?? -1] ?? this.learn(lot);
+    this.variants.set(slot, variant, spelling);
+    this.makes.set(slot, variant.makeName, variant.makeName.key);
+    this.models.set(slot, variant.modelNames, variant.modelsKey);
+  }
+
+  /** The codes of the variants of these models or families. */
+  variantsOf(modelKeys: string[]): number[] {
+    return modelKeys.flatMap((key) => this.variantsByModel.get(key) ?? []);
+  }
+
+  /** The lots of these variants. */
+  lotsOf(codes: number[]): Bitset {
+    const wanted = new Uint8Array(this.variants.values.length);
+    const makeKeys = new Set<string | undefined>();
+    for (const code of codes) {
+      wanted[code] = 1;
+      makeKeys.add(this.variants.values[code]?.makeName.key);
+    }
+    return this.variants.select(this.makes.anyOf([...makeKeys]), wanted);
+  }
+
+  private learn(lot: Named): Variant {
+    const { make, model, trim } = lot;
+    const code = this.variants.values.length;
+    const makeName = nameIn(this.makeNames, make);
+    const spellings = [model, familyOf(lot) ?? model];
+    const modelNames = [...new Set(spellings.map((name) => nameIn(this.modelNames, name)))];
+
+    this.lexicon.add(code, "make", partsOf(make), makeName);
+    for (const name of modelNames) {
+      this.lexicon.add(code, "model", withoutMake(partsOf(name.label), makeName), name);
+      const known = this.variantsByModel.get(name.key);
+      if (known) known.push(code);
+      else this.variantsByModel.set(name.key, [code]);
+    }
+    if (trim) this.lexicon.add(code, "trim", partsOf(trim), { key: nameKey(trim), label: trim });
+
+    const modelsKey = modelNames.map((name) => name.key).join();
+    return { make, model, trim, makeName, modelNames, modelsKey };
+  }
+}
+
+/** One auction's `Mazda3` is the other's `3`. */
+function withoutMake(parts: string[], make: Name): string[] {
+  return parts.length > 1 && parts[0] === make.key ? parts.slice(1) : parts;
+}
+
+/** Of a name's spellings the fullest is shown: `F-150` rather than `F150`. */
+function nameIn(names: Map<string, Name>, spelling: string): Name {
+  const key = nameKey(spelling);
+  // A comma would split the name when it comes back as a filter.
+  const label = spelling.replace(/\s*,\s*/g, " ");
+  const name = names.get(key) ?? { key, label };
+  if (label.length > name.label.length) name.label = label;
+  names.set(key, name);
+  return name;
+}

@@ -1,0 +1,39 @@
+/**
+ * The Latin letters that each Georgian and Russian letter can stand for: first by sound, then by
+ * other habits, such as typing a look-alike (`х5` for `X5`, `с300` for `C 300`).
+ */
+const READINGS = new Map(
+  `икс x|იქს x|эф f|ეფ ef f|дж j g|кс ks x|ქს ks x
+  ა a|ბ b|გ g|დ d|ე e|ვ v w|ზ z s|თ t th|ი i y|კ k c q|ლ l|მ m|ნ n|ო o|პ p|ჟ j|რ r|ს s c|ტ t|უ u w
+  ფ f p|ქ k c q x|ღ g|ყ k|შ sh|ჩ ch|ც c ts|ძ dz|წ ts|ჭ ch|ხ h x|ჯ j g|ჰ h
+  а a|б b|в v w b|г g|д d|е e|ё io e|ж j g|з z s|и i y|й i y|к k c q|л l|м m|н n h|о o|п p|р r p
+  с s c|т t|у u y|ф f|х h x|ц c ts|ч ch|ш sh|щ sh|ъ|ы i y|ь|э e|ю iu u q|я ia ja`
+    .split(/[|\n]/)
+    .map((entry) => entry.trim().split(" "))
+    .map(([letter = "", ...latin]) => [letter, latin.length > 0 ? latin : [""]]),
+);
+const FOREIGN = new RegExp([...READINGS.keys()].join("|"), "g");
+
+export function isForeign(word: string): boolean {
+  return /[\p{sc=Georgian}\p{sc=Cyrillic}]/u.test(word);
+}
+
+/** Georgian ends a name in ი after a consonant: პრიუსი is Prius, yet აუდი is Audi. */
+function stemsOf(word: string): string[] {
+  return word.length > 2 && word.endsWith("ი") ? [word, word.slice(0, -1)] : [word];
+}
+
+/** The word in Latin letters, by sound. */
+export function transliterations(word: string): string[] {
+  return stemsOf(word).map((stem) =>
+    stem.replace(FOREIGN, (letter) => READINGS.get(letter)?.[0] ?? letter),
+  );
+}
+
+/** Matches each letter-for-letter reading of a word made of letters and digits, or its beginning. */
+export function readingsOf(word: string, { asBeginning = false } = {}): RegExp {
+  const patterns = stemsOf(word).map((stem) =>
+    stem.replace(FOREIGN, (letter) => `(?:${READINGS.get(letter)?.join("|")})`),
+  );
+  return new RegExp(`^(?:${patterns.join("|")})${asBeginning ? "" : "$"}`);
+}
