@@ -56,6 +56,7 @@ export function createFormatter(words: typeof englishFormat, offsetOf: OffsetOf)
     dayMonth,
     date,
     time,
+    zone,
     dateTime: (moment: Moment): string => `${date(moment)}, ${time(moment)}\u00a0${zone(moment)}`,
     /** For moments within weeks, such as a sale: weekday in place of the year. */
     dayTime: (moment: Moment): string =>

@@ -1,5 +1,5 @@
 import type { Language } from "@car-auction/rules/vocabulary";
-import { createInstance } from "i18next";
+import { createInstance, type i18n } from "i18next";
 import type english from "./en";
 import type englishStaff from "./en/staff";
 import { createFormatter, type Formatter, type OffsetOf } from "./formatter";
@@ -35,6 +35,7 @@ export interface Catalog {
 
 export interface Locale {
   language: Language;
+  i18n: i18n;
   t: Translate;
   /** For keys that arrive as data, such as an error's code. Null when the key is unknown. */
   lookUp(key: string, params?: MessageParams): string | null;
@@ -83,6 +84,7 @@ export function createLocale(language: Language, catalog: Catalog, offsetOf: Off
   }
   return {
     language,
+    i18n,
     t,
     lookUp: (key, params) => (i18n.exists(key, options(params)) ? t(key, params) : null),
     format,

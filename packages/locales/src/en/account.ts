@@ -33,4 +33,12 @@ export default {
     code: "The code has six digits.",
     phone: "Enter a Georgian mobile, or a number with its country code.",
   },
+  menu: {
+    watchlist: "Watchlist",
+    calculator: "Calculator",
+    reports: "History reports",
+    claims: "Claims",
+    notifications: "Notifications",
+    settings: "Settings",
+  },
 };

@@ -25,7 +25,6 @@ export default {
   copy: "Copy {{what}}",
   copied: "Copied",
   loading: "Loading",
-  slow: "This is taking longer than usual.",
   failed: "Could not load this",
   nothingFound: "Nothing matches",
   offline: "Offline",

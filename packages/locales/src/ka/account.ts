@@ -36,4 +36,12 @@ export default {
     code: "კოდი ექვსი ციფრისგან შედგება.",
     phone: "შეიყვანეთ ქართული მობილურის ნომერი ან ნომერი ქვეყნის კოდით.",
   },
+  menu: {
+    watchlist: "რჩეულები",
+    calculator: "კალკულატორი",
+    reports: "ისტორიის რეპორტები",
+    claims: "პრეტენზიები",
+    notifications: "შეტყობინებები",
+    settings: "პარამეტრები",
+  },
 } satisfies Translation<typeof en>;

@@ -28,7 +28,6 @@ export default {
   copy: "კოპირება: {{what}}",
   copied: "დაკოპირდა",
   loading: "იტვირთება",
-  slow: "ჩვეულებრივზე მეტი დრო სჭირდება.",
   failed: "ჩატვირთვა ვერ მოხერხდა",
   nothingFound: "არაფერი მოიძებნა",
   offline: "ოფლაინ",

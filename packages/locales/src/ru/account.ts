@@ -36,4 +36,12 @@ export default {
     code: "Код состоит из шести цифр.",
     phone: "Введите грузинский мобильный или номер с кодом страны.",
   },
+  menu: {
+    watchlist: "Избранное",
+    calculator: "Калькулятор",
+    reports: "Отчёты об истории",
+    claims: "Претензии",
+    notifications: "Уведомления",
+    settings: "Настройки",
+  },
 } satisfies Translation<typeof en>;

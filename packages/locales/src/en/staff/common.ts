@@ -1,1 +1,25 @@
-export default {};
+export default {
+  title: "Back office",
+  buyer: "Buyer",
+  lot: "Lot",
+  amount: "Amount",
+  status: "Status",
+  when: "When",
+  reason: "Reason",
+  act: "Actions",
+  pages: {
+    home: "Home",
+    desk: "Desk",
+    payments: "Payments",
+    invoices: "Invoices",
+    cars: "Cars",
+    reports: "Reports",
+    claims: "Claims",
+    buyers: "Buyers",
+    imports: "Lot files",
+    rates: "Rates",
+    settings: "Settings",
+    team: "Staff",
+    log: "Log",
+  },
+};

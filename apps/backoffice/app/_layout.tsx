@@ -1,0 +1,1 @@
+export { OfficeRoot as default } from "@/features/shell/office-root";

@@ -1,0 +1,3 @@
+export { AppRoot as default } from "@/features/shell/app-root";
+
+export const unstable_settings = { anchor: "(tabs)" };

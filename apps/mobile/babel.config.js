@@ -1,0 +1,1 @@
+module.exports = require("@car-auction/ui/babel-config.js");

@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function BuyingPowerBanner(_props: { inSheet?: boolean }): ReactNode {
+  return null;
+}

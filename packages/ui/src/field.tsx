@@ -1,0 +1,123 @@
+import { useLocale } from "@car-auction/client";
+import type { ReactNode, Ref } from "react";
+import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
+import { TextInput, type TextInputProps, View } from "react-native";
+import { cn } from "./class-names";
+import { Text } from "./text";
+import { useColors } from "./theme";
+
+export interface Captions {
+  label: string;
+  /** Keeps the label for screen readers only, as on a search field. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+  className?: string;
+}
+
+export const FIELD_BOX = "min-h-[48px] flex-row items-center gap-2 rounded-2xl bg-field px-4";
+
+/** A control with its label above and its hint or error below. */
+export function Captioned({
+  label,
+  hideLabel,
+  hint,
+  error,
+  className,
+  children,
+}: Captions & { children: ReactNode }): ReactNode {
+  return (
+    <View className={cn("gap-1", className)}>
+      {!hideLabel && (
+        <Text variant="label" className="px-1">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error ? (
+        <Text role="alert" variant="muted" className="px-1 text-danger">
+          {error}
+        </Text>
+      ) : hint ? (
+        <Text variant="muted" className="px-1">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface FieldProps extends Captions, Omit<TextInputProps, "className"> {
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  inputClassName?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  className,
+  leading,
+  trailing,
+  inputClassName,
+  ...input
+}: FieldProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Captioned {...{ label, hideLabel, hint, error, className }}>
+      <View
+        className={cn(
+          FIELD_BOX,
+          "web:focus-within:outline web:focus-within:outline-2 web:focus-within:outline-deep",
+          trailing && "pr-1",
+        )}
+      >
+        {leading}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.muted}
+          textAlignVertical={input.multiline ? "top" : "center"}
+          {...input}
+          className={cn(
+            "min-h-[48px] min-w-0 flex-1 py-3 font-regular text-base text-ink web:outline-none",
+            input.multiline && "min-h-[112px]",
+            inputClassName,
+          )}
+        />
+        {trailing}
+      </View>
+    </Captioned>
+  );
+}
+
+interface FormFieldProps<Values extends FieldValues, Output> extends FieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A react-hook-form field whose schema's messages are keys under `validation`. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Values, Output>): ReactNode {
+  const { t, lookUp } = useLocale();
+  const { field, fieldState } = useController({ control, name });
+  const problem =
+    fieldState.error &&
+    (lookUp(`validation.${fieldState.error.message}`) ?? t("validation.invalid"));
+  return (
+    <Field
+      ref={field.ref}
+      value={field.value ?? ""}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      {...props}
+      error={problem ?? props.error}
+    />
+  );
+}

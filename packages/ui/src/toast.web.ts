@@ -1,0 +1,1 @@
+export { showSnackbar as toast } from "./snackbar";
