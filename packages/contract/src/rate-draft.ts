@@ -22,11 +22,12 @@ export type Reading<Value> =
   { value: Value; problems: [] } | { value: null; problems: RateProblem[] };
 
 const NEGATIVE = /^(?:\$\s*)?[-−–]\s*(?<signed>.+)$|^\((?<bracketed>.+)\)$/;
+const EXPONENT = /^-?\d(?:[.,]\d+)?e[+-]?\d+$/i;
 const DECIMAL = /^(?<number>-?\d*[.,]?\d+)\s*(?:%|₾|gel)?$/i;
 
 function cell<Value>(read: (text: string) => Value | { reason: string }) {
   return z.string().transform((typed, context): Value | null => {
-    const text = typed.trim();
+    const text = typed.trim().replace(EXPONENT, (number) => String(Number(number.replace(",", "."))));
     const value = text === "" ? null : read(text);
     if (!value || typeof value !== "object" || !("reason" in value)) return value;
     context.addIssue({ code: "custom", message: value.reason });

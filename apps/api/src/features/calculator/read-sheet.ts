@@ -107,7 +107,7 @@ export async function readShippingSheet(file: Blob): Promise<ShippingRate[]> {
     ...cells,
     usState: stateCode(cells.usState),
     vehicleType: vehicleTypeCode(cells.vehicleType),
-    port: cells.port.replace(FORMULA_GUARD, ""),
+    port: cells.port.replace(FORMULA_GUARD, "").replace(/\s+/g, " "),
   }));
   return accepted(readShippingCells(cells), rows);
 }

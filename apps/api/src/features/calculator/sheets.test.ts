@@ -19,7 +19,7 @@ const SHIPPING = "us_state,vehicle_type,inland_usd,ocean_usd\n";
 
 test("a tariff saved by Excel with a title, semicolons, dollar signs and state names", async () => {
   const text =
-    '\ufeffTariff 2027;;;;\r\n\r\nState;Ocean ($);Inland ($);Port;Vehicle Type\r\nNew Jersey;$1,850;$325;Newark;\r\n;;;;\r\n texas ;"$1,250.00";1 025;Houston;SUV\r\nКалифорния;2425,00;;;All\r\n';
+    '\ufeffTariff 2027;;;;\r\n\r\nState;Ocean ($);Inland ($);Port;Vehicle Type\r\nNew Jersey;$1,850;$325;Newark;\r\n;;;;\r\n texas ;"$1,250.00";1 025;Houston;SUV\r\nКалифорния;2,425E+03;;;All\r\n';
   expect((await read("shipping", text)).shipping).toEqual([
     { usState: "NJ", vehicleType: null, port: "Newark", inland: 325, ocean: 1850 },
     { usState: "TX", vehicleType: "suv", port: "Houston", inland: 1025, ocean: 1250 },
