@@ -27,7 +27,9 @@ const DECIMAL = /^(?<number>-?\d*[.,]?\d+)\s*(?:%|₾|gel)?$/i;
 
 function cell<Value>(read: (text: string) => Value | { reason: string }) {
   return z.string().transform((typed, context): Value | null => {
-    const text = typed.trim().replace(EXPONENT, (number) => String(Number(number.replace(",", "."))));
+    const text = typed
+      .trim()
+      .replace(EXPONENT, (number) => String(Number(number.replace(",", "."))));
     const value = text === "" ? null : read(text);
     if (!value || typeof value !== "object" || !("reason" in value)) return value;
     context.addIssue({ code: "custom", message: value.reason });

@@ -1,0 +1,13 @@
+import type { SavedQuote } from "@car-auction/contract/calculator";
+import type { RateVersion } from "@car-auction/contract/rates";
+import { type UseQueryResult, useQuery } from "@tanstack/react-query";
+import { api } from "@/lib/api";
+import { keepOffline } from "@/lib/offline-cache";
+
+export function useRates(): UseQueryResult<RateVersion> {
+  return useQuery(api.calculator.rates.queryOptions({ ...keepOffline }));
+}
+
+export function useSavedQuotes(): UseQueryResult<{ items: SavedQuote[] }> {
+  return useQuery(api.calculator.saved.queryOptions({ ...keepOffline }));
+}
