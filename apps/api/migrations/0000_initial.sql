@@ -156,6 +156,7 @@ CREATE TABLE "cars" (
 	"stage" text NOT NULL,
 	"stage_at" timestamp (3) with time zone NOT NULL,
 	"place" text NOT NULL,
+	"photos_copied" boolean DEFAULT false NOT NULL,
 	"won_at" timestamp (3) with time zone NOT NULL,
 	"cancelled_at" timestamp (3) with time zone
 );
@@ -168,6 +169,55 @@ CREATE TABLE "location_events" (
 	"place" text NOT NULL,
 	"note" text,
 	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "claim_messages" (
+	"claim_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"client_id" uuid,
+	"from" text NOT NULL,
+	"text" text NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"status" text,
+	"credit" integer,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "claim_messages_claim_id_position_pk" PRIMARY KEY("claim_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "claim_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"claim_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" integer GENERATED ALWAYS AS IDENTITY (sequence name "claims_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"car_id" uuid NOT NULL,
+	"car_name" text NOT NULL,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"description" text NOT NULL,
+	"areas" text[] NOT NULL,
+	"missing_items" text[] NOT NULL,
+	"delay" jsonb,
+	"amount" integer,
+	"credit" integer,
+	"assignee_id" uuid,
+	"waiting_since" timestamp (3) with time zone,
+	"reply_due_at" timestamp (3) with time zone,
+	"message_count" integer DEFAULT 0 NOT NULL,
+	"photo_count" integer DEFAULT 0 NOT NULL,
+	"read_through" integer DEFAULT 0 NOT NULL,
+	"unread" integer DEFAULT 0 NOT NULL,
+	"reopened" boolean DEFAULT false NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "claims_sequence_unique" UNIQUE("sequence")
 );
 --> statement-breakpoint
 CREATE TABLE "listings" (
@@ -249,7 +299,7 @@ CREATE TABLE "media" (
 	"kind" text NOT NULL,
 	"bytes" integer NOT NULL,
 	"upload_hash" text,
-	"attached" boolean NOT NULL,
+	"uses" integer NOT NULL,
 	"stored_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -450,6 +500,12 @@ ALTER TABLE "car_photos" ADD CONSTRAINT "car_photos_media_id_media_id_fk" FOREIG
 ALTER TABLE "cars" ADD CONSTRAINT "cars_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cars" ADD CONSTRAINT "cars_lot_id_lots_id_fk" FOREIGN KEY ("lot_id") REFERENCES "public"."lots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "location_events" ADD CONSTRAINT "location_events_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_messages" ADD CONSTRAINT "claim_messages_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_notes" ADD CONSTRAINT "claim_notes_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_notes" ADD CONSTRAINT "claim_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lot_imports" ADD CONSTRAINT "lot_imports_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -484,19 +540,24 @@ CREATE INDEX "hold_changes_user_id_id_index" ON "hold_changes" USING btree ("use
 CREATE INDEX "sale_results_lot_id_id_index" ON "sale_results" USING btree ("lot_id","id");--> statement-breakpoint
 CREATE INDEX "saved_quotes_user_id_created_at_index" ON "saved_quotes" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "car_documents_car_id_media_id_index" ON "car_documents" USING btree ("car_id","media_id");--> statement-breakpoint
-CREATE INDEX "car_documents_media_id_index" ON "car_documents" USING btree ("media_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "car_photos_car_id_media_id_index" ON "car_photos" USING btree ("car_id","media_id");--> statement-breakpoint
-CREATE INDEX "car_photos_media_id_index" ON "car_photos" USING btree ("media_id");--> statement-breakpoint
 CREATE INDEX "cars_user_id_won_at_index" ON "cars" USING btree ("user_id","won_at");--> statement-breakpoint
 CREATE INDEX "cars_stage_won_at_index" ON "cars" USING btree ("stage","won_at");--> statement-breakpoint
 CREATE INDEX "cars_won_at_index" ON "cars" USING btree ("won_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "cars_one_per_bid" ON "cars" USING btree ("bid_id") WHERE "cars"."cancelled_at" is null;--> statement-breakpoint
 CREATE INDEX "location_events_car_id_index" ON "location_events" USING btree ("car_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "claim_messages_claim_id_client_id_index" ON "claim_messages" USING btree ("claim_id","client_id");--> statement-breakpoint
+CREATE INDEX "claim_notes_claim_id_at_index" ON "claim_notes" USING btree ("claim_id","at");--> statement-breakpoint
+CREATE INDEX "claims_user_id_updated_at_index" ON "claims" USING btree ("user_id","updated_at");--> statement-breakpoint
+CREATE INDEX "claims_car_id_index" ON "claims" USING btree ("car_id");--> statement-breakpoint
+CREATE INDEX "claims_status_updated_at_index" ON "claims" USING btree ("status","updated_at");--> statement-breakpoint
+CREATE INDEX "claims_updated_at_index" ON "claims" USING btree ("updated_at");--> statement-breakpoint
+CREATE INDEX "claims_active" ON "claims" USING btree ("waiting_since") WHERE "claims"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "lot_imports_created_at_index" ON "lot_imports" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "lot_imports_status_created_at_index" ON "lot_imports" USING btree ("status","created_at");--> statement-breakpoint
 CREATE INDEX "lots_vin_index" ON "lots" USING btree ("vin");--> statement-breakpoint
 CREATE INDEX "media_uploader_id_upload_hash_index" ON "media" USING btree ("uploader_id","upload_hash");--> statement-breakpoint
-CREATE INDEX "media_unattached" ON "media" USING btree ("stored_at") WHERE not "media"."attached";--> statement-breakpoint
+CREATE INDEX "media_unattached" ON "media" USING btree ("stored_at") WHERE "media"."uses" = 0;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_once_key_index" ON "notifications" USING btree ("user_id","once_key");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint

@@ -1,5 +1,22 @@
-export const carsContract = {};
+import { z } from "zod";
+import { id, pageOf, pageQuery, route } from "./base";
+import { carDetailSchema, carSchema } from "./car";
 
-export const carsStaffContract = {};
+export { carsStaffContract } from "./cars-staff";
 
-export const carsErrors = {} as const;
+export const carsContract = {
+  list: route("GET", "/cars", "Purchased cars, newest first")
+    .input(pageQuery)
+    .output(pageOf(carSchema)),
+  get: route("GET", "/cars/{id}", "One car, with its photos and timeline")
+    .input(z.object({ id }))
+    .output(carDetailSchema),
+};
+
+export const carsErrors = {
+  CAR_NOT_FOUND: 404,
+  CAR_CANCELLED: 409,
+  CAR_EVENT_IN_FUTURE: 400,
+  CAR_EVENT_FIXED: 409,
+  CAR_RECORD_FULL: 409,
+} as const;

@@ -4,7 +4,7 @@ import { id, route } from "./base";
 /** A URL that `POST /media` answered with. Its signature may have expired since. */
 export const uploadUrl = z.string().max(500, "tooLong");
 
-const linkSchema = z.object({
+export const linkSchema = z.object({
   /** A path on this server, good for 10 to 20 minutes. Add `&size=thumb` for a small picture. */
   url: z.string(),
 });

@@ -28,7 +28,7 @@ export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 export const CAR_LIMITS = { events: 100, photos: 120, documents: 30, carsPerEvent: 100 } as const;
 
-interface Step {
+export interface JourneyStep {
   stage: CarStage;
   place: string;
   at: Moment;
@@ -42,7 +42,7 @@ export interface Progress {
 }
 
 /** Where events leave a car. The furthest stage counts, so a late entry never moves it back. */
-export function progressOf(events: Step[]): Progress {
+export function progressOf(events: JourneyStep[]): Progress {
   const inOrder = [...events].sort(
     (a, b) =>
       CAR_STAGES.indexOf(a.stage) - CAR_STAGES.indexOf(b.stage) || toMillis(a.at) - toMillis(b.at),

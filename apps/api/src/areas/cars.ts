@@ -1,3 +1,9 @@
+import { copyAuctionPhotos } from "../features/cars/auction-photos";
+import { carRoutes, carStaffRoutes } from "../features/cars/routes";
 import type { Area } from "../platform/area";
 
-export const carsArea = { routes: {}, staffRoutes: {} } satisfies Area;
+export const carsArea = {
+  routes: carRoutes,
+  staffRoutes: carStaffRoutes,
+  jobs: [copyAuctionPhotos],
+} satisfies Area;

@@ -1,13 +1,17 @@
 import { progressOf } from "@car-auction/rules/cars";
 import { lotName } from "@car-auction/rules/lot";
 import { and, eq, isNull } from "drizzle-orm";
-import { announce, STAFF } from "../../platform/changes";
 import type { Context, Tx } from "../../platform/context";
 import { only } from "../../platform/database/orm";
-import { found } from "../../platform/errors";
+import { enqueue } from "../../platform/jobs";
 import { toLot } from "../lots/service";
 import type { LotRow } from "../lots/tables";
+import { copyAuctionPhotos } from "./auction-photos";
+import { announceCar, followEvents, listEvents, lockCar } from "./records";
 import { type CarRow, cars, locationEvents } from "./tables";
+
+export { getCar, listEvents, lockCar, requireLiveCar } from "./records";
+export { carSearch, describeCar } from "./views";
 
 export interface Win {
   userId: string;
@@ -36,13 +40,9 @@ export async function createCar(tx: Tx, { userId, bidId, lot, price }: Win): Pro
       .returning(),
   );
   await tx.db.insert(locationEvents).values({ carId: car.id, ...won });
-  announce(tx, [userId, STAFF], "cars");
+  await enqueue(tx, copyAuctionPhotos, { carId: car.id });
+  announceCar(tx, car);
   return car;
-}
-
-export async function getCar(ctx: Context, carId: string): Promise<CarRow> {
-  const [car] = await ctx.db.select().from(cars).where(eq(cars.id, carId));
-  return found(car);
 }
 
 /** The car that a bid won, unless the win was reversed. */
@@ -56,17 +56,13 @@ export async function findCarOfBid(ctx: Context, bidId: string): Promise<CarRow 
 
 /** Adds the payment to the timeline, once. A car that is already further on keeps its stage. */
 export async function markCarPaid(tx: Tx, carId: string): Promise<void> {
-  const [locked] = await tx.db.select().from(cars).where(eq(cars.id, carId)).for("no key update");
-  const events = await tx.db.select().from(locationEvents).where(eq(locationEvents.carId, carId));
+  const car = await lockCar(tx, carId);
+  const events = await listEvents(tx, carId);
   if (events.some((event) => event.stage === "paid")) return;
 
   const paid = { stage: "paid" as const, place: "", at: tx.clock.now() };
   await tx.db.insert(locationEvents).values({ carId, ...paid });
-  await tx.db
-    .update(cars)
-    .set(progressOf([...events, paid]))
-    .where(eq(cars.id, carId));
-  announce(tx, [found(locked).userId, STAFF], "cars");
+  await followEvents(tx, car, [...events, paid]);
 }
 
 /** Takes the car of a reversed win off the lists. Its record stays, for invoices and claims. */
@@ -76,5 +72,5 @@ export async function cancelCar(tx: Tx, carId: string): Promise<void> {
     .set({ cancelledAt: tx.clock.now() })
     .where(and(eq(cars.id, carId), isNull(cars.cancelledAt)))
     .returning();
-  if (car) announce(tx, [car.userId, STAFF], "cars");
+  if (car) announceCar(tx, car);
 }

@@ -3,6 +3,7 @@ import type { CarStage, DocumentKind, PhotoGroup, TitleStatus } from "@car-aucti
 import { sql } from "drizzle-orm";
 import {
   bigint,
+  boolean,
   index,
   integer,
   jsonb,
@@ -38,6 +39,8 @@ export const cars = pgTable(
     stage: text().$type<CarStage>().notNull(),
     stageAt: instant().notNull(),
     place: text().notNull(),
+    /** Whether the auction's photos have been copied. Until then the listing's own are shown. */
+    photosCopied: boolean().notNull().default(false),
     wonAt: instant().notNull(),
     /** Set when staff reverse the win. */
     cancelledAt: instant(),
@@ -75,11 +78,12 @@ export const locationEvents = pgTable(
   },
   (table) => [index().on(table.carId)],
 );
+export type LocationEventRow = typeof locationEvents.$inferSelect;
 
 export const carPhotos = pgTable(
   "car_photos",
   { ...partOfCar(), mediaId: storedFile(), group: text().$type<PhotoGroup>().notNull() },
-  (table) => [uniqueIndex().on(table.carId, table.mediaId), index().on(table.mediaId)],
+  (table) => [uniqueIndex().on(table.carId, table.mediaId)],
 );
 
 export const carDocuments = pgTable(
@@ -90,5 +94,5 @@ export const carDocuments = pgTable(
     name: text().notNull(),
     kind: text().$type<DocumentKind>().notNull(),
   },
-  (table) => [uniqueIndex().on(table.carId, table.mediaId), index().on(table.mediaId)],
+  (table) => [uniqueIndex().on(table.carId, table.mediaId)],
 );

@@ -1,5 +1,5 @@
 import { type MediaKind, mediaIdOf, mediaPath } from "@car-auction/rules/media";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 import type { Context, Tx } from "../../platform/context";
 import { refusal } from "../../platform/errors";
 import { signUrl } from "../../platform/signed-urls";
@@ -18,7 +18,7 @@ export function mediaUrl(ctx: Context, mediaId: string): string {
 /** Keeps a file from `preparePhoto` or `preparePdf` for good, outside any quota. Returns its id. */
 export async function keepFile(ctx: Context, ownerId: string, file: PreparedFile): Promise<string> {
   const stored = await writeMediaFiles(ctx, file);
-  await ctx.db.insert(media).values({ ...stored, ownerId, attached: true });
+  await ctx.db.insert(media).values({ ...stored, ownerId, uses: 1 });
   return stored.id;
 }
 
@@ -43,7 +43,7 @@ export async function attachUploads(
   const ids = [...new Set(named.filter((id) => id !== null))];
   const rows = await tx.db
     .update(media)
-    .set({ attached: true, ownerId })
+    .set({ uses: sql`${media.uses} + 1`, ownerId })
     .where(
       and(
         inArray(media.id, ids),
@@ -61,4 +61,17 @@ export async function attachUploads(
     }
   }
   return ids;
+}
+
+/** Lets go of a file. With no use left it returns to its uploader, and is cleared in time. */
+export async function releaseFile(tx: Tx, mediaId: string): Promise<void> {
+  const nextOwner = sql`case when ${media.uses} = 1 then ${media.uploaderId} end`;
+  await tx.db
+    .update(media)
+    .set({
+      uses: sql`${media.uses} - 1`,
+      ownerId: sql`coalesce(${nextOwner}, ${media.ownerId})`,
+      storedAt: tx.clock.now(),
+    })
+    .where(eq(media.id, mediaId));
 }

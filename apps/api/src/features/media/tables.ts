@@ -1,6 +1,6 @@
 import type { MediaKind } from "@car-auction/rules/media";
 import { sql } from "drizzle-orm";
-import { boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../../platform/database/orm";
 import { users } from "../account/tables";
 
@@ -19,12 +19,13 @@ export const media = pgTable(
     bytes: integer().notNull(),
     /** Of the bytes as uploaded, so that a repeated upload is stored once. */
     uploadHash: text(),
-    attached: boolean().notNull(),
+    /** How many records hold it. At zero it is cleared 30 days after `storedAt`. */
+    uses: integer().notNull(),
     storedAt: instant().notNull(),
   },
   (table) => [
     index().on(table.uploaderId, table.uploadHash),
-    index("media_unattached").on(table.storedAt).where(sql`not ${table.attached}`),
+    index("media_unattached").on(table.storedAt).where(sql`${table.uses} = 0`),
   ],
 );
 export type MediaRow = typeof media.$inferSelect;

@@ -1,7 +1,7 @@
 import { subtle } from "node:crypto";
 import { UNATTACHED_KEPT_FOR, UPLOAD_QUOTA_BYTES } from "@car-auction/rules/media";
 import { after, HOUR } from "@car-auction/rules/time";
-import { and, eq, inArray, lt, not, sql, sum } from "drizzle-orm";
+import { and, eq, inArray, lt, sql, sum } from "drizzle-orm";
 import type { Context, Tx } from "../../platform/context";
 import { only } from "../../platform/database/orm";
 import { inTransaction } from "../../platform/database/transaction";
@@ -13,6 +13,7 @@ import { removeMediaFiles, writeMediaFiles } from "./storage";
 import { media } from "./tables";
 
 const CLEARED_AT_ONCE = 200;
+const unattached = sql`${media.uses} = 0`;
 
 async function requireRoom(tx: Tx, userId: string, bytes: number): Promise<void> {
   // One at a time for each buyer, or parallel uploads would all fit in the same last gap.
@@ -34,9 +35,7 @@ export async function storeUpload(ctx: Context, user: UserRow, bytes: Uint8Array
   const [earlier] = await ctx.db
     .update(media)
     .set({ storedAt: ctx.clock.now() })
-    .where(
-      and(eq(media.uploaderId, user.id), eq(media.uploadHash, uploadHash), not(media.attached)),
-    )
+    .where(and(eq(media.uploaderId, user.id), eq(media.uploadHash, uploadHash), unattached))
     .returning({ id: media.id });
   if (earlier) return earlier.id;
 
@@ -47,7 +46,7 @@ export async function storeUpload(ctx: Context, user: UserRow, bytes: Uint8Array
       if (user.staffRoles.length === 0) await requireRoom(tx, user.id, stored.bytes);
       await tx.db
         .insert(media)
-        .values({ ...stored, ownerId: user.id, uploaderId: user.id, uploadHash, attached: false });
+        .values({ ...stored, ownerId: user.id, uploaderId: user.id, uploadHash, uses: 0 });
     });
   } catch (error) {
     await removeMediaFiles(ctx, stored.id);
@@ -61,7 +60,7 @@ export const clearUnattachedUploads: Sweep = {
   everyMillis: HOUR,
   async run(ctx) {
     const abandoned = and(
-      not(media.attached),
+      unattached,
       lt(media.storedAt, after(ctx.clock.now(), -UNATTACHED_KEPT_FOR)),
     );
     const batch = ctx.db

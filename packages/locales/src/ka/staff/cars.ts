@@ -1,4 +1,47 @@
 import type en from "../../en/staff/cars";
 import type { Translation } from "../../shape";
 
-export default {} satisfies Translation<typeof en>;
+export default {
+  title: "ავტომობილები",
+  search: "ავტომობილი, VIN, ლოტი ან მყიდველი",
+  empty: "ავტომობილი ვერ მოიძებნა. ავტომობილი აქ ბიდის მოგებისას ჩნდება.",
+  buyer: "მყიდველი",
+  stage: "ეტაპი",
+  titleStatus: "ტაიტლის სტატუსი",
+  select: "მონიშვნა: {{car}}",
+  selectHint: "მონიშნეთ კონტეინერის ავტომობილები, რომ ყველას ერთი მოვლენა დაემატოს.",
+  selected: "მონიშნულია: {{cars}}",
+  addEvent: "მოვლენის დამატება",
+  eventAdded: "მოვლენა დაემატა",
+  place: "ადგილი",
+  when: "როდის",
+  whenHint: "თქვენი სასაათო სარტყლით. ცარიელი ველი ნიშნავს ახლანდელ დროს.",
+  note: "შენიშვნა მყიდველისთვის",
+  removeEvent: "მოვლენის წაშლა: „{{stage}}“",
+  removeFile: "წაშლა: {{name}}",
+  removeWarning: "მყიდველი მას ვეღარ ნახავს.",
+  photoGroup: "სად არის გადაღებული ფოტოები",
+  addPhotos: "ფოტოების დამატება",
+  addDocument: "დოკუმენტის დამატება",
+  documentName: "დოკუმენტის სახელი",
+  documentKind: "სახეობა",
+  documentFile: "PDF ფაილი",
+  errors: {
+    CAR_EVENT_IN_FUTURE:
+      "მოვლენის თარიღი მომავალში ვერ იქნება. მოსალოდნელი თარიღი შენიშვნაში მიუთითეთ.",
+    CAR_EVENT_FIXED: "მოგება და გადახდა ქრონოლოგიიდან არ იშლება.",
+    CAR_RECORD_FULL: "{{car}}: ასეთი ჩანაწერების ლიმიტია {{limit}}. ჯერ რომელიმე წაშალეთ.",
+  },
+  actions: {
+    eventAdded: "დაამატა მოვლენა — {{car}}: {{place}}",
+    eventRemoved: "წაშალა მოვლენა — {{car}}: {{place}}",
+    title: {
+      pending: "ტაიტლი მონიშნა მოლოდინში მყოფად — {{car}}",
+      received: "ტაიტლი მონიშნა მიღებულად — {{car}}",
+      sent: "ტაიტლი მონიშნა გაგზავნილად — {{car}}",
+    },
+    photosAdded: "დაამატა ფოტოები — {{car}}",
+    documentAdded: "დაამატა დოკუმენტი — {{car}}: {{name}}",
+    fileRemoved: "წაშალა ფოტო ან დოკუმენტი — {{car}}",
+  },
+} satisfies Translation<typeof en>;

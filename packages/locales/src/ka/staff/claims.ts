@@ -1,4 +1,47 @@
 import type en from "../../en/staff/claims";
 import type { Translation } from "../../shape";
 
-export default {} satisfies Translation<typeof en>;
+export default {
+  search: "ნომერი, ავტომობილი, VIN ან მყიდველი",
+  empty: "ამ ფილტრებით პრეტენზია ვერ მოიძებნა.",
+  show: "ჩვენება",
+  active: "ღია და განსახილველი",
+  overdue: "პასუხი ვადაგადაცილებულია",
+  waiting: "ელოდება",
+  answered: "პასუხგაცემულია",
+  dueBy: "პასუხის ვადა: {{at, dayTime}}",
+  assignee: "პასუხისმგებელი",
+  nobody: "არავინ",
+  buyerLanguage: "მყიდველის ენა",
+  reply: "პასუხი მყიდველს",
+  sendReply: "პასუხის გაგზავნა",
+  review: "განხილვის დაწყება",
+  resolve: "მოგვარება",
+  resolution: "შეტყობინება მყიდველს (არასავალდებულო)",
+  credit: "დეპოზიტზე ჩასარიცხი თანხა დოლარში (არასავალდებულო)",
+  creditHint:
+    "პრეტენზიაზე თანხა მხოლოდ ერთხელ ირიცხება. მყიდველის მაქსიმალური ბიდი მაშინვე იზრდება.",
+  creditNeedsFinance: "დეპოზიტზე ჩარიცხვას ფინანსური როლი სჭირდება.",
+  resolveAndCredit: "მოგვარება და ჩარიცხვა: {{amount, usd}}",
+  reject: "უარყოფა",
+  reason: "მიზეზი, რომელსაც მყიდველი წაიკითხავს",
+  notes: "შიდა შენიშვნები",
+  notesHint: "მათ მხოლოდ თანამშრომლები ხედავენ. PDF-ში არ შედის.",
+  note: "შენიშვნა",
+  addNote: "შენიშვნის დამატება",
+  errors: {
+    CLAIM_ALREADY_CREDITED: "ამ პრეტენზიაზე უკვე ჩაირიცხა {{amount, usd}}.",
+    CLAIM_NOTES_FULL: "პრეტენზიაში მაქსიმუმ {{limit}} შენიშვნა ეტევა.",
+    CLAIM_ASSIGNEE_NOT_STAFF: "პრეტენზია მხოლოდ თანამშრომელს შეიძლება დაევალოს.",
+  },
+  actions: {
+    reviewed: "დაიწყო პრეტენზიის განხილვა: {{number}}",
+    replied: "უპასუხა პრეტენზიას: {{number}}",
+    resolved: "მოაგვარა პრეტენზია: {{number}}",
+    credited: "მოაგვარა პრეტენზია {{number}} და ჩარიცხა {{amount, usd}}",
+    rejected: "უარყო პრეტენზია: {{number}}",
+    assigned: "პრეტენზია {{number}} დაავალა: {{email}}",
+    unassigned: "პრეტენზიას {{number}} პასუხისმგებელი მოუხსნა",
+    noted: "პრეტენზიას {{number}} შენიშვნა დაურთო",
+  },
+} satisfies Translation<typeof en>;

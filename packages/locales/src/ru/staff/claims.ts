@@ -1,4 +1,47 @@
 import type en from "../../en/staff/claims";
 import type { Translation } from "../../shape";
 
-export default {} satisfies Translation<typeof en>;
+export default {
+  search: "Номер, автомобиль, VIN или покупатель",
+  empty: "Нет претензий по этим фильтрам.",
+  show: "Показать",
+  active: "Открытые и на рассмотрении",
+  overdue: "Ответ просрочен",
+  waiting: "Ожидает",
+  answered: "Ответ дан",
+  dueBy: "Ответить до {{at, dayTime}}",
+  assignee: "Ответственный",
+  nobody: "Никто",
+  buyerLanguage: "Язык покупателя",
+  reply: "Ответ покупателю",
+  sendReply: "Отправить ответ",
+  review: "Начать рассмотрение",
+  resolve: "Решить",
+  resolution: "Сообщение покупателю (необязательно)",
+  credit: "Зачислить на депозит, в долларах (необязательно)",
+  creditHint:
+    "По претензии можно зачислить сумму один раз. Максимальная ставка покупателя сразу вырастет.",
+  creditNeedsFinance: "Для зачисления на депозит нужна финансовая роль.",
+  resolveAndCredit: "Решить и зачислить {{amount, usd}}",
+  reject: "Отклонить",
+  reason: "Причина, которую увидит покупатель",
+  notes: "Внутренние заметки",
+  notesHint: "Их видят только сотрудники. В PDF они не попадают.",
+  note: "Заметка",
+  addNote: "Добавить заметку",
+  errors: {
+    CLAIM_ALREADY_CREDITED: "По этой претензии уже зачислено {{amount, usd}}.",
+    CLAIM_NOTES_FULL: "В претензии может быть не больше {{limit}} заметок.",
+    CLAIM_ASSIGNEE_NOT_STAFF: "Претензию можно назначить только сотруднику.",
+  },
+  actions: {
+    reviewed: "Начато рассмотрение претензии {{number}}",
+    replied: "Дан ответ по претензии {{number}}",
+    resolved: "Решена претензия {{number}}",
+    credited: "Решена претензия {{number}} с зачислением {{amount, usd}}",
+    rejected: "Отклонена претензия {{number}}",
+    assigned: "Претензия {{number}} назначена: {{email}}",
+    unassigned: "С претензии {{number}} снят ответственный",
+    noted: "Добавлена заметка к претензии {{number}}",
+  },
+} satisfies Translation<typeof en>;
