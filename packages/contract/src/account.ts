@@ -60,6 +60,31 @@ export const accountContract = {
   verifyCode: route("POST", "/auth/email/verify", "Sign in with a mailed code", { public: true })
     .input(codeEntrySchema)
     .output(signedInSchema),
+  providers: route("GET", "/auth/provider", "Whether a sign-in provider is configured", {
+    public: true,
+  }).output(z.object({ available: z.boolean() })),
+  beginProvider: route(
+    "POST",
+    "/auth/provider/begin",
+    "Get the provider's page for a new attempt",
+    { public: true },
+  )
+    .input(z.object({ returnTo: z.string().max(200), language: z.enum(LANGUAGES).default("en") }))
+    .output(z.object({ url: z.string(), codeVerifier: z.string() })),
+  provider: route(
+    "POST",
+    "/auth/provider",
+    "Sign in with the provider's answer (its query string)",
+    { public: true },
+  )
+    .input(
+      z.object({
+        answer: z.string().max(8000),
+        codeVerifier: z.string().min(43).max(128),
+        language: z.enum(LANGUAGES).default("en"),
+      }),
+    )
+    .output(signedInSchema),
   signOut: route("POST", "/auth/sign-out", "End this session").output(done),
   me: route("GET", "/me", "The signed-in user").output(userSchema),
   update: route("PATCH", "/me", "Change the profile")
@@ -75,6 +100,8 @@ export const accountErrors = {
   CODE_LOCKED: 429,
   CODE_SENT_TOO_OFTEN: 429,
   MAIL_FAILED: 503,
+  PROVIDER_REFUSED: 400,
+  PROVIDER_EMAIL_UNVERIFIED: 403,
   NOT_STAFF: 403,
   ROLE_REQUIRED: 403,
 } as const;

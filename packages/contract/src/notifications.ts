@@ -36,7 +36,25 @@ export type Notification = z.infer<typeof notificationSchema>;
 const prefsSchema = z.record(z.enum(NOTIFICATION_TYPES), z.boolean());
 export type NotificationPrefs = z.infer<typeof prefsSchema>;
 
+const pushPlatformSchema = z.enum(["ios", "android"]);
+export type PushPlatform = z.infer<typeof pushPlatformSchema>;
+
 export const notificationsContract = {
+  setPushToken: route(
+    "PATCH",
+    "/me/push-token",
+    "Register this device's own APNs or FCM token, or null",
+  )
+    .input(
+      z.object({
+        pushToken: z
+          .string()
+          .regex(/^[\w:.-]{1,2000}$/)
+          .nullable(),
+        platform: pushPlatformSchema.optional(),
+      }),
+    )
+    .output(done),
   list: route("GET", "/notifications", "Notifications, newest first")
     .input(pageQuery)
     .output(pageOf(notificationSchema).extend({ unread: z.int() })),

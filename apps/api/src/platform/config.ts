@@ -49,13 +49,20 @@ const settingsSchema = z.object({
 export type Config = z.infer<typeof settingsSchema> & { mode: Mode };
 
 const REQUIRED_IN_LIVE = ["PUBLIC_URL", "DATA_DIR", "SMTP_URL", "MAIL_FROM"];
+const SET_TOGETHER = [
+  ["OIDC_ISSUER", "OIDC_CLIENT_ID"],
+  ["APNS_KEY_FILE", "APNS_KEY_ID", "APNS_TEAM_ID", "APNS_TOPIC"],
+];
 
 /** The one place that reads the environment. Names every problem at once, and never a value. */
 export function readConfig(mode: Mode, env: NodeJS.ProcessEnv = process.env): Config {
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim()));
   const parsed = settingsSchema.safeParse(given);
   const problems = [
-    ...(mode === "live" ? REQUIRED_IN_LIVE : [])
+    ...[
+      ...(mode === "live" ? REQUIRED_IN_LIVE : []),
+      ...SET_TOGETHER.filter((names) => names.some((name) => name in given)).flat(),
+    ]
       .filter((name) => !(name in given))
       .map((name) => `${name}: missing`),
     ...(parsed.error?.issues ?? []).map((issue) => `${issue.path.join(".")}: ${issue.message}`),

@@ -27,6 +27,9 @@ export default {
     MAIL_FAILED: "We could not send the email. Try again in a moment.",
     NOT_STAFF: "This account is not a staff account.",
     ROLE_REQUIRED: "Your staff role does not allow this.",
+    PROVIDER_REFUSED: "The sign-in was not completed. Try again, or use your email.",
+    PROVIDER_EMAIL_UNVERIFIED:
+      "The provider has not verified your email. Sign in with an emailed code.",
   },
   validation: {
     email: "Enter an email such as name@example.com.",
@@ -40,5 +43,9 @@ export default {
     claims: "Claims",
     notifications: "Notifications",
     settings: "Settings",
+  },
+  provider: {
+    button: "Continue with the sign-in provider",
+    demoTitle: "Demo sign-in provider",
   },
 };

@@ -30,6 +30,9 @@ export default {
     MAIL_FAILED: "წერილი ვერ გაიგზავნა. სცადეთ ცოტა ხანში.",
     NOT_STAFF: "ეს ანგარიში თანამშრომლის არ არის.",
     ROLE_REQUIRED: "თქვენი როლი ამის უფლებას არ გაძლევთ.",
+    PROVIDER_REFUSED: "შესვლა არ დასრულდა. სცადეთ ხელახლა ან გამოიყენეთ ელფოსტა.",
+    PROVIDER_EMAIL_UNVERIFIED:
+      "პროვაიდერს თქვენი ელფოსტა არ დაუდასტურებია. შედით ელფოსტაზე გამოგზავნილი კოდით.",
   },
   validation: {
     email: "შეიყვანეთ სწორი ელფოსტის მისამართი.",
@@ -43,5 +46,9 @@ export default {
     claims: "პრეტენზიები",
     notifications: "შეტყობინებები",
     settings: "პარამეტრები",
+  },
+  provider: {
+    button: "შესვლა პროვაიდერით",
+    demoTitle: "შესვლის დემო პროვაიდერი",
   },
 } satisfies Translation<typeof en>;

@@ -30,6 +30,8 @@ export default {
     MAIL_FAILED: "Не удалось отправить письмо. Повторите чуть позже.",
     NOT_STAFF: "Это не аккаунт сотрудника.",
     ROLE_REQUIRED: "Ваша роль этого не позволяет.",
+    PROVIDER_REFUSED: "Вход не завершён. Повторите или войдите по почте.",
+    PROVIDER_EMAIL_UNVERIFIED: "Провайдер не подтвердил вашу почту. Войдите по коду из письма.",
   },
   validation: {
     email: "Введите правильный адрес эл. почты.",
@@ -43,5 +45,9 @@ export default {
     claims: "Претензии",
     notifications: "Уведомления",
     settings: "Настройки",
+  },
+  provider: {
+    button: "Войти через провайдера",
+    demoTitle: "Демо-провайдер входа",
   },
 } satisfies Translation<typeof en>;

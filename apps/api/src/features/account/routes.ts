@@ -5,6 +5,7 @@ import { api, type RequestContext } from "../../platform/rpc";
 import { isBackOffice, writeCookie } from "./credentials";
 import { redeemCode, sendCode } from "./email-codes";
 import { signedIn } from "./guard";
+import { beginProviderSignIn, finishProviderSignIn, providerOf } from "./provider-sign-in";
 import { findOrCreateUser, toUser, updateUser } from "./service";
 import { endSession, openSession } from "./sessions";
 import type { UserRow } from "./tables";
@@ -29,6 +30,21 @@ export const accountRoutes = {
     await redeemCode(context.ctx, input.email, input.code);
     return admit(context, await findOrCreateUser(context.ctx, input.email, input.language ?? "en"));
   }),
+
+  providers: api.account.providers.handler(({ context }) => ({
+    available: providerOf(context.ctx) !== null,
+  })),
+
+  beginProvider: api.account.beginProvider.handler(({ context, input }) =>
+    beginProviderSignIn(context, input.returnTo, input.language),
+  ),
+
+  provider: api.account.provider.handler(async ({ context, input }) =>
+    admit(
+      context,
+      await finishProviderSignIn(context.ctx, input.answer, input.codeVerifier, input.language),
+    ),
+  ),
 
   signOut: signedIn.account.signOut.handler(async ({ context }) => {
     await inTransaction(context.ctx, (tx) => endSession(tx, context.session));

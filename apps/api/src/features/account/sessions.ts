@@ -5,7 +5,7 @@ import { LRUCache } from "lru-cache";
 import { defineChannel, onMissedMessages } from "../../platform/channels";
 import { type Context, perServer, type Tx } from "../../platform/context";
 import type { Sweep } from "../../platform/sweeps";
-import { sessions, signInCodes, type UserRow, users } from "./tables";
+import { providerAttempts, sessions, signInCodes, type UserRow, users } from "./tables";
 
 export interface Session {
   tokenHash: string;
@@ -68,6 +68,7 @@ export const dropExpiredSignIns: Sweep = {
   everyMillis: HOUR,
   async run(ctx) {
     await ctx.db.delete(sessions).where(lt(sessions.expiresAt, ctx.clock.now()));
+    await ctx.db.delete(providerAttempts).where(lt(providerAttempts.expiresAt, ctx.clock.now()));
     await ctx.db.delete(signInCodes).where(lt(signInCodes.expiresAt, ctx.clock.now()));
   },
 };

@@ -36,3 +36,24 @@ export const signInCodes = pgTable("sign_in_codes", {
   tries: integer().notNull(),
   expiresAt: instant().notNull(),
 });
+
+/** A person at the sign-in provider, linked to an account by a verified email. */
+export const identities = pgTable(
+  "identities",
+  {
+    subject: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const providerAttempts = pgTable("provider_attempts", {
+  state: text().primaryKey(),
+  nonce: text().notNull(),
+  codeChallenge: text().notNull(),
+  redirectUri: text().notNull(),
+  returnTo: text().notNull(),
+  expiresAt: instant().notNull(),
+});

@@ -1,10 +1,10 @@
 import { NOTIFICATION_TYPES, type NotificationPrefs } from "@car-auction/contract/notifications";
-import { and, desc, eq, not, sql } from "drizzle-orm";
+import { and, desc, eq, ne, not, sql } from "drizzle-orm";
 import { announce } from "../../platform/changes";
 import { only, readPage } from "../../platform/database/orm";
 import { inTransaction } from "../../platform/database/transaction";
 import { signedIn } from "../account/guard";
-import { notificationPrefs, notifications } from "./tables";
+import { devices, notificationPrefs, notifications } from "./tables";
 
 function withDefaults(toggles: Partial<NotificationPrefs> = {}): NotificationPrefs {
   return Object.fromEntries(
@@ -40,6 +40,25 @@ export const notificationRoutes = {
       announce(tx, user.id, "notifications");
       return { ok: true as const };
     }),
+  ),
+
+  setPushToken: signedIn.notifications.setPushToken.handler(
+    ({ context: { ctx, session }, input }) =>
+      inTransaction(ctx, async (tx) => {
+        const { pushToken: token } = input;
+        const stale = token ? ne(devices.token, token) : undefined;
+        await tx.db.delete(devices).where(and(eq(devices.session, session.tokenHash), stale));
+        if (token) {
+          // APNs tokens are hexadecimal; FCM's are not.
+          const platform = input.platform ?? (/^[\da-f]+$/i.test(token) ? "ios" : "android");
+          const owner = { platform, userId: session.user.id, session: session.tokenHash };
+          await tx.db
+            .insert(devices)
+            .values({ token, ...owner })
+            .onConflictDoUpdate({ target: devices.token, set: owner });
+        }
+        return { ok: true as const };
+      }),
   ),
 
   prefs: signedIn.notifications.prefs.handler(async ({ context: { ctx, user } }) => {

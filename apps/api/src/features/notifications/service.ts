@@ -2,6 +2,7 @@ import type { Notification, NotificationType } from "@car-auction/contract/notif
 import type { NoticeName } from "@car-auction/locales";
 import { announce } from "../../platform/changes";
 import type { Tx } from "../../platform/context";
+import { queuePushes } from "./pushes";
 
 export interface Notice {
   userId: string;
@@ -28,5 +29,9 @@ export async function notify(tx: Tx, notices: Notice | Notice[]): Promise<void> 
     tx,
     rows.map((row) => row.userId),
     "notifications",
+  );
+  await queuePushes(
+    tx,
+    rows.map((row) => row.id),
   );
 }

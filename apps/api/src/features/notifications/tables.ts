@@ -2,6 +2,7 @@ import type {
   Notification,
   NotificationPrefs,
   NotificationType,
+  PushPlatform,
 } from "@car-auction/contract/notifications";
 import { sql } from "drizzle-orm";
 import {
@@ -10,12 +11,13 @@ import {
   index,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
 } from "drizzle-orm/pg-core";
 import { instant } from "../../platform/database/orm";
-import { users } from "../account/tables";
+import { sessions, users } from "../account/tables";
 
 export const notifications = pgTable(
   "notifications",
@@ -47,3 +49,35 @@ export const notificationPrefs = pgTable("notification_prefs", {
     .references(() => users.id),
   toggles: jsonb().$type<Partial<NotificationPrefs>>().notNull(),
 });
+
+/** One per signed-in phone. Ending the session removes it. */
+export const devices = pgTable(
+  "devices",
+  {
+    token: text().primaryKey(),
+    platform: text().$type<PushPlatform>().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    session: text()
+      .notNull()
+      .references(() => sessions.tokenHash, { onDelete: "cascade" }),
+  },
+  (table) => [index().on(table.userId), index().on(table.session)],
+);
+
+export const pendingPushes = pgTable(
+  "pending_pushes",
+  {
+    notificationId: uuid()
+      .notNull()
+      .references(() => notifications.id, { onDelete: "cascade" }),
+    token: text()
+      .notNull()
+      .references(() => devices.token, { onDelete: "cascade" }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.notificationId, table.token] }),
+    index().on(table.token),
+  ],
+);
