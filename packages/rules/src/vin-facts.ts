@@ -40,10 +40,14 @@ const SIBLING_MAKES = [
   ["Hyundai", "Genesis"],
 ];
 
-const makesOf = (vin: string): string[] =>
-  Object.keys(MAKER_CODES).filter((make) =>
-    MAKER_CODES[make]?.split(" ").includes(vin.slice(0, 3)),
-  );
+const spelling = (make: string): string => make.toLowerCase().replace(/[^a-z]/g, "");
+const MAKES = Object.keys(MAKER_CODES);
+const MAKES_BY_SPELLING = new Map(MAKES.map((make) => [spelling(make), make]));
+
+const makesOf = (vin: string): string[] => {
+  const code = vin.slice(0, 3);
+  return MAKES.filter((make) => MAKER_CODES[make]?.includes(code));
+};
 
 /** The years that position 10 can mean: its codes repeat every 30 years. */
 function possibleYears(vin: string): number[] {
@@ -67,11 +71,9 @@ export function decodeVin(vin: string, thisYear: number, listedYear?: number): V
   };
 }
 
-const spelling = (make: string): string => make.toLowerCase().replace(/[^a-z]/g, "");
-
 /** True only when both the make and the VIN's code are known, and they do not go together. */
 export function contradictsMake({ makes }: VinFacts, listedMake: string): boolean {
-  const listed = Object.keys(MAKER_CODES).find((make) => spelling(make) === spelling(listedMake));
+  const listed = MAKES_BY_SPELLING.get(spelling(listedMake));
   if (!listed || makes.length === 0) return false;
   const names = [listed, ...SIBLING_MAKES.filter((pair) => pair.includes(listed)).flat()];
   return !names.some((name) => makes.includes(name));

@@ -154,7 +154,7 @@ export default {
     title: "Odometer over time",
     chart:
       "Chart of odometer readings, from {{first, miles}} to {{last, miles}}. Each reading is listed below it.",
-    lower: "{{drop, miles}} lower than before",
+    lower: "{{drop, miles}} below an earlier reading",
     date: "Date",
     source: "Source",
   },

@@ -162,7 +162,7 @@ export default {
     title: "Пробег по годам",
     chart:
       "График пробега: от {{first, miles}} до {{last, miles}}. Все показания перечислены ниже.",
-    lower: "Меньше прежнего на {{drop, miles}}",
+    lower: "На {{drop, miles}} меньше более раннего показания",
     date: "Дата",
     source: "Источник",
   },
