@@ -1,5 +1,6 @@
 import {
   damagesOf,
+  type Evidence,
   type Fact,
   type Listing,
   type Origin,
@@ -30,6 +31,9 @@ export function historyWording({ t, format }: Pick<Locale, "t" | "format">) {
       ? t(`reports.origin.${source}`)
       : t("reports.origin.listing", { source: SOURCE_NAMES[source], lotNumber });
 
+  const origin = (from: Origin): string =>
+    joined([from.at && format.date(from.at), place(from)], " · ");
+
   function fact(given: Fact): string {
     switch (given.type) {
       case "odometer":
@@ -57,8 +61,8 @@ export function historyWording({ t, format }: Pick<Locale, "t" | "format">) {
     place,
     fact,
     distance,
-    origin: (origin: Origin): string =>
-      joined([origin.at && format.date(origin.at), place(origin)], " · "),
+    origin,
+    evidence: (cited: Evidence): string => `${origin(cited)} — ${fact(cited.fact)}`,
 
     verdict: (verdict: Verdict, count: number): { title: string; hint: string } => ({
       title: t(`reports.verdict.${verdict}`, { count }),
@@ -125,6 +129,12 @@ export function historyWording({ t, format }: Pick<Locale, "t" | "format">) {
         [t("reports.provider.accidents"), String(facts.accidents ?? t("common.unknown"))],
         [t("reports.provider.owners"), String(facts.owners ?? t("common.unknown"))],
       ];
+    },
+
+    recallsNote(sources: SourceCheck[]): string {
+      const state = sources.find(({ source }) => source === "recalls")?.state ?? "not_checked";
+      if (state === "checked") return t("reports.recalls.note");
+      return t(state === "no_records" ? "reports.recalls.none" : `reports.sources.state.${state}`);
     },
 
     sourceCheck: ({ source, state, at }: SourceCheck): Labelled => [

@@ -9,6 +9,8 @@ export interface ChartPoint {
 
 export interface OdometerChart {
   points: ChartPoint[];
+  /** `falls` marks the step at which the odometer went backwards. */
+  segments: { from: ChartPoint; to: ChartPoint; falls: boolean }[];
   /** From the top down to zero. */
   gridLines: { y: number; miles: number }[];
 }
@@ -26,12 +28,17 @@ export function layOutOdometer(readings: Reading[], width: number, height: numbe
   const [first, last] = [Math.min(...times), Math.max(...times)];
   const step = roundStepAbove(Math.max(...readings.map((reading) => reading.miles)) / GRID_STEPS);
   const yOf = (miles: number): number => height * (1 - miles / (step * GRID_STEPS));
+  const points = readings.map((reading) => ({
+    x: width * (last > first ? (toMillis(reading.at) - first) / (last - first) : 0.5),
+    y: yOf(reading.miles),
+    reading,
+  }));
   return {
-    points: readings.map((reading) => ({
-      x: width * (last > first ? (toMillis(reading.at) - first) / (last - first) : 0.5),
-      y: yOf(reading.miles),
-      reading,
-    })),
+    points,
+    segments: points.flatMap((from, position) => {
+      const to = points[position + 1];
+      return to ? { from, to, falls: to.reading.below !== null && to.y > from.y } : [];
+    }),
     gridLines: Array.from({ length: GRID_STEPS + 1 }, (_, line) => {
       const miles = step * (GRID_STEPS - line);
       return { y: yOf(miles), miles };

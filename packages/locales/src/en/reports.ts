@@ -42,7 +42,6 @@ export default {
   failure: {
     vin_unknown: "The history provider does not know this VIN. Compare it with the car's papers.",
     provider_unavailable: "The history provider is unavailable. Order again later.",
-    other: "Our staff left a note.",
   },
   pdf: {
     open: "Open PDF",
@@ -50,7 +49,7 @@ export default {
     independent: "Independent of Copart and IAA",
     sample: "Sample: this car and its history are made up.",
     providerPages: "The provider's own pages follow, in their original language. Pages: {{pages}}.",
-    shareFailed: "Could not share the PDF. Try again.",
+    failed: "Could not get the PDF. Try again.",
   },
   verdict: {
     found_one: "{{count}} finding",
@@ -148,7 +147,6 @@ export default {
     bidNote:
       "A last known bid is not the sale price: the car may have sold for more, or not at all.",
     openLot: "Open lot {{lotNumber}}",
-    photo: "Photo {{position}} of lot {{lotNumber}}",
   },
   odometer: {
     title: "Odometer over time",
@@ -192,6 +190,7 @@ export default {
     noBrands: "None noted",
     accidents: "Accidents",
     owners: "Owners",
+    inPdf: "The provider's own pages are at the end of the PDF. Pages: {{pages}}.",
   },
   recalls: {
     title: "Recalls for the model",

@@ -1,16 +1,11 @@
 export default {
-  title: "Reports",
   queueHint: "Orders that are waiting, soonest sale first.",
   empty: "No reports here.",
-  status: "Status",
   car: "Car",
-  buyer: "Buyer",
   ordered: "Ordered",
   findings: "Worst finding",
   noSale: "No sale ahead",
   open: "Open",
-  rendering: "Released; the PDF is being made",
-  renderFailed: "The PDF could not be made. Release it again, with another file or none.",
   release: {
     source: "Provider's report",
     attach: "Attach a PDF",
@@ -19,10 +14,9 @@ export default {
     withoutHint: "The report will say that no history provider was checked.",
     held: "We already hold a provider's PDF for this VIN.",
     view: "View the provider's PDF",
-    file: "Provider's PDF",
+    file: "Choose the PDF",
     fileHint: "Up to {{limit, megabytes}} and {{pages}} pages, with no password.",
     factsHint: "Copy the key facts from the PDF. They feed the findings that the buyer reads.",
-    readings: "Odometer readings",
     readingDate: "Date of reading {{position}}",
     readingMiles: "Miles at reading {{position}}",
     addReading: "Add a reading",
@@ -32,7 +26,6 @@ export default {
   },
   fail: {
     title: "Fail this order",
-    reason: "Reason",
     reasons: {
       vin_unknown: "The provider does not know this VIN",
       provider_unavailable: "The provider is unavailable",
@@ -63,5 +56,10 @@ export default {
   validation: {
     wholeNumber: "Enter a whole number.",
     attachOrReuse: "Attach a PDF or reuse one, not both.",
+  },
+  newestFirst: "Newest first.",
+  progress: {
+    rendering: "Released; the PDF is being made",
+    renderFailed: "The PDF could not be made. Release it again, with another file or none.",
   },
 };

@@ -2,18 +2,13 @@ import type en from "../../en/staff/reports";
 import type { Translation } from "../../shape";
 
 export default {
-  title: "რეპორტები",
   queueHint: "მომლოდინე შეკვეთები, უახლოესი გაყიდვის მიხედვით.",
   empty: "აქ რეპორტები არ არის.",
-  status: "სტატუსი",
   car: "ავტომობილი",
-  buyer: "მყიდველი",
   ordered: "შეკვეთის დრო",
   findings: "მთავარი შენიშვნა",
   noSale: "გაყიდვა დაგეგმილი არ არის",
   open: "გახსნა",
-  rendering: "გაცემულია, PDF მზადდება",
-  renderFailed: "PDF ვერ შეიქმნა. გაეცით ხელახლა, სხვა ფაილით ან მის გარეშე.",
   release: {
     source: "მომწოდებლის რეპორტი",
     attach: "PDF-ის მიმაგრება",
@@ -22,10 +17,9 @@ export default {
     withoutHint: "რეპორტში ჩაიწერება, რომ ისტორიის მომწოდებელი არ შემოწმებულა.",
     held: "ამ VIN კოდზე მომწოდებლის PDF უკვე გვაქვს.",
     view: "მომწოდებლის PDF-ის ნახვა",
-    file: "მომწოდებლის PDF",
+    file: "აირჩიეთ PDF",
     fileHint: "მაქსიმუმ {{limit, megabytes}} და {{pages}} გვერდი, პაროლის გარეშე.",
     factsHint: "გადმოიტანეთ PDF-დან მთავარი ფაქტები. მყიდველისთვის შენიშვნები მათ მიხედვით დგება.",
-    readings: "გარბენის ჩვენებები",
     readingDate: "ჩვენება {{position}}: თარიღი",
     readingMiles: "ჩვენება {{position}}: მილები",
     addReading: "ჩვენების დამატება",
@@ -35,7 +29,6 @@ export default {
   },
   fail: {
     title: "შეკვეთის უარყოფა",
-    reason: "მიზეზი",
     reasons: {
       vin_unknown: "მომწოდებელი ამ VIN კოდს არ იცნობს",
       provider_unavailable: "მომწოდებელი მიუწვდომელია",
@@ -64,5 +57,10 @@ export default {
   validation: {
     wholeNumber: "შეიყვანეთ მთელი რიცხვი.",
     attachOrReuse: "ან ახალი PDF მიამაგრეთ, ან არსებული გამოიყენეთ.",
+  },
+  newestFirst: "უახლესი შეკვეთები თავშია.",
+  progress: {
+    rendering: "გაცემულია, PDF მზადდება",
+    renderFailed: "PDF ვერ შეიქმნა. გაეცით ხელახლა, სხვა ფაილით ან მის გარეშე.",
   },
 } satisfies Translation<typeof en>;

@@ -2,18 +2,13 @@ import type en from "../../en/staff/reports";
 import type { Translation } from "../../shape";
 
 export default {
-  title: "Отчёты",
   queueHint: "Ожидающие заказы, сначала ближайшие торги.",
   empty: "Здесь нет отчётов.",
-  status: "Статус",
   car: "Автомобиль",
-  buyer: "Покупатель",
   ordered: "Заказан",
   findings: "Главное замечание",
   noSale: "Торги не назначены",
   open: "Открыть",
-  rendering: "Выпущен, PDF создаётся",
-  renderFailed: "Не удалось создать PDF. Выпустите отчёт снова с другим файлом или без него.",
   release: {
     source: "Отчёт поставщика",
     attach: "Приложить PDF",
@@ -22,10 +17,9 @@ export default {
     withoutHint: "В отчёте будет сказано, что поставщик истории не проверялся.",
     held: "У нас уже есть PDF поставщика для этого VIN.",
     view: "Посмотреть PDF поставщика",
-    file: "PDF поставщика",
+    file: "Выбрать PDF",
     fileHint: "До {{limit, megabytes}} и {{pages}} страниц, без пароля.",
     factsHint: "Перенесите из PDF главные факты. По ним строятся замечания для покупателя.",
-    readings: "Показания одометра",
     readingDate: "Дата показания {{position}}",
     readingMiles: "Мили в показании {{position}}",
     addReading: "Добавить показание",
@@ -35,7 +29,6 @@ export default {
   },
   fail: {
     title: "Отклонить заказ",
-    reason: "Причина",
     reasons: {
       vin_unknown: "Поставщик не знает этот VIN",
       provider_unavailable: "Поставщик недоступен",
@@ -64,5 +57,10 @@ export default {
   validation: {
     wholeNumber: "Введите целое число.",
     attachOrReuse: "Либо приложите PDF, либо используйте имеющийся.",
+  },
+  newestFirst: "Сначала новые.",
+  progress: {
+    rendering: "Выпущен, PDF создаётся",
+    renderFailed: "Не удалось создать PDF. Выпустите отчёт снова с другим файлом или без него.",
   },
 } satisfies Translation<typeof en>;

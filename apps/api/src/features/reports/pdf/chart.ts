@@ -16,7 +16,7 @@ export function drawOdometerChart(pdf: PdfWriter, readings: Reading[], format: F
     pdf.width - AXIS.left - AXIS.right,
     CHART_HEIGHT - AXIS.top - AXIS.bottom,
   ];
-  const { points, gridLines } = layOutOdometer(readings, width, height);
+  const { points, segments, gridLines } = layOutOdometer(readings, width, height);
 
   for (const { y, miles } of gridLines) {
     doc
@@ -29,16 +29,13 @@ export function drawOdometerChart(pdf: PdfWriter, readings: Reading[], format: F
       align: "right",
     });
   }
-  for (const [position, { x, y, reading }] of points.entries()) {
-    const previous = points[position - 1];
-    if (!previous) continue;
-    const fell = reading.below && reading.miles < previous.reading.miles;
+  for (const { from, to, falls } of segments) {
     doc
-      .moveTo(left + previous.x, top + previous.y)
-      .lineTo(left + x, top + y)
+      .moveTo(left + from.x, top + from.y)
+      .lineTo(left + to.x, top + to.y)
       .lineWidth(1.5);
-    if (fell) doc.dash(4, { space: 3 });
-    doc.stroke(fell ? INK.danger : INK.primary).undash();
+    if (falls) doc.dash(4, { space: 3 });
+    doc.stroke(falls ? INK.danger : INK.primary).undash();
   }
   for (const { x, y, reading } of points) {
     doc.circle(left + x, top + y, 3.5).fill(reading.below ? INK.danger : INK.primary);

@@ -22,7 +22,6 @@ const FINDING_INDENT = 12;
 
 function drawFinding({ pdf, t, words }: Sheet, { kind, severity, evidence }: Finding): void {
   const ink = severity === "serious" ? "danger" : "warning";
-  const cited = evidence.map((one) => `${words.origin(one)} — ${words.fact(one.fact)}`);
   const lines: [string, TextStyle][] = [
     [
       `${t(`reports.severity.${severity}`)}: ${t(`reports.finding.${kind}.title`)}`,
@@ -30,7 +29,7 @@ function drawFinding({ pdf, t, words }: Sheet, { kind, severity, evidence }: Fin
     ],
     [t(`reports.finding.${kind}.body`), {}],
     [t("reports.evidence"), { ...NOTE, bold: true }],
-    ...cited.map((line): [string, TextStyle] => [line, NOTE]),
+    ...evidence.map((one): [string, TextStyle] => [words.evidence(one), NOTE]),
   ];
   const { doc, left } = pdf;
   const width = pdf.width - FINDING_INDENT;
@@ -92,13 +91,9 @@ function drawTimeline({ pdf, t, words, history }: Sheet, photos: ReportPhotos): 
   else pdf.paragraph(t("reports.timeline.empty"));
 }
 
-function drawRecalls({ pdf, t, format, history }: Sheet): void {
-  const check = history.sources.find(({ source }) => source === "recalls");
-  if (!check) return;
+function drawRecalls({ pdf, t, format, words, history }: Sheet): void {
   pdf.heading(t("reports.recalls.title"), history.recalls.length > 0 ? 90 : 20);
-  if (check.state === "checked") pdf.paragraph(t("reports.recalls.note"), NOTE);
-  else if (check.state === "no_records") pdf.paragraph(t("reports.recalls.none"));
-  else pdf.paragraph(t(`reports.sources.state.${check.state}`));
+  pdf.paragraph(words.recallsNote(history.sources), NOTE);
   for (const { campaign, part, summary, reportedOn, isSample } of history.recalls) {
     const label = isSample ? t("lot.sample") : t("reports.recalls.original");
     const text = `${label}: ${summary}`;

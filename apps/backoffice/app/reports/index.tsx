@@ -1,0 +1,1 @@
+export { ReportQueuePage as default } from "@/features/reports/queue-page";
