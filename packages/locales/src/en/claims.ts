@@ -106,7 +106,6 @@ export default {
     discard: "Discard draft",
     discardWarning: "Its text and photos will be removed from this device.",
     resume: "Continue your draft",
-    otherCarDraft: "You have an unsent draft about another car.",
   },
   compare: {
     title: "Before and after",
@@ -128,6 +127,8 @@ export default {
     attach: "Attach photos",
     sending: "Sending",
     notSent: "Not sent",
+    view: "Part of the claim",
+    newReply: "Support has written",
   },
   reopen: {
     action: "Reopen claim",
@@ -144,6 +145,7 @@ export default {
       staff: "Agent",
     },
     footer: "{{number}}, exported {{at, dateTime}}",
+    open: "Open PDF",
   },
   validation: {
     claimCar: "Choose the car.",
@@ -178,4 +180,5 @@ export default {
       body: "{{number}}, {{car}}. Open it to read why.",
     },
   },
+  draft: "Draft",
 };

@@ -110,7 +110,6 @@ export default {
     discard: "მონახაზის წაშლა",
     discardWarning: "მისი ტექსტი და ფოტოები ამ მოწყობილობიდან წაიშლება.",
     resume: "მონახაზის გაგრძელება",
-    otherCarDraft: "სხვა ავტომობილზე გაუგზავნელი მონახაზი გაქვთ.",
   },
   compare: {
     title: "მანამდე და შემდეგ",
@@ -132,6 +131,8 @@ export default {
     attach: "ფოტოების დართვა",
     sending: "იგზავნება",
     notSent: "არ გაიგზავნა",
+    view: "პრეტენზიის ნაწილი",
+    newReply: "მხარდაჭერამ მოგწერათ",
   },
   reopen: {
     action: "ხელახლა გახსნა",
@@ -148,6 +149,7 @@ export default {
       staff: "აგენტი",
     },
     footer: "{{number}}, ექსპორტის დრო: {{at, dateTime}}",
+    open: "PDF-ის გახსნა",
   },
   validation: {
     claimCar: "აირჩიეთ ავტომობილი.",
@@ -185,4 +187,5 @@ export default {
       body: "{{number}}, {{car}}. გახსენით მიზეზის სანახავად.",
     },
   },
+  draft: "მონახაზი",
 } satisfies Translation<typeof en>;

@@ -111,7 +111,6 @@ export default {
     discard: "Удалить черновик",
     discardWarning: "Его текст и фото будут удалены с устройства.",
     resume: "Продолжить черновик",
-    otherCarDraft: "У вас есть неотправленный черновик по другому автомобилю.",
   },
   compare: {
     title: "До и после",
@@ -133,6 +132,8 @@ export default {
     attach: "Приложить фото",
     sending: "Отправляется",
     notSent: "Не отправлено",
+    view: "Раздел претензии",
+    newReply: "Поддержка ответила",
   },
   reopen: {
     action: "Открыть повторно",
@@ -149,6 +150,7 @@ export default {
       staff: "Агент",
     },
     footer: "{{number}}, выгружено {{at, dateTime}}",
+    open: "Открыть PDF",
   },
   validation: {
     claimCar: "Выберите автомобиль.",
@@ -186,4 +188,5 @@ export default {
       body: "{{number}}, {{car}}. Откройте, чтобы узнать причину.",
     },
   },
+  draft: "Черновик",
 } satisfies Translation<typeof en>;

@@ -1,0 +1,66 @@
+import { type ReactNode, useRef, useState } from "react";
+import { ScrollView, View } from "react-native";
+import { cn } from "../class-names";
+import { AboveKeyboard } from "../keyboard";
+import { columnStyle, ScreenFooter, useBottomClearance } from "../screen";
+
+interface ConversationScreenProps {
+  /** Stays above the scrolling part. */
+  header: ReactNode;
+  /** Stays below it, and above the keyboard. */
+  composer?: ReactNode;
+  /** Scrolls to the end whenever this changes, and while the reader stays there. */
+  endMark: string | number;
+  children: ReactNode;
+}
+
+const NEAR_THE_END = 80;
+
+export function ConversationScreen({
+  header,
+  composer,
+  endMark,
+  children,
+}: ConversationScreenProps): ReactNode {
+  const frame = useRef<View>(null);
+  const scroller = useRef<ScrollView>(null);
+  const reader = useRef({ mark: endMark, atEnd: true }).current;
+  const [top, setTop] = useState(0);
+  const clearance = useBottomClearance();
+  const follow = (): void => {
+    if (reader.atEnd || reader.mark !== endMark) scroller.current?.scrollToEnd({ animated: false });
+    reader.mark = endMark;
+  };
+
+  return (
+    <View
+      ref={frame}
+      className="flex-1 bg-page"
+      onLayout={() => frame.current?.measureInWindow((_left, y) => setTop(y))}
+    >
+      <AboveKeyboard top={top}>
+        <View className={cn(columnStyle(), "pb-1")}>{header}</View>
+        <ScrollView
+          ref={scroller}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={100}
+          onLayout={follow}
+          onContentSizeChange={follow}
+          onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+            const left = contentSize.height - contentOffset.y - layoutMeasurement.height;
+            reader.atEnd = left < NEAR_THE_END;
+          }}
+        >
+          <View
+            className={cn(columnStyle(), "gap-3 pt-2")}
+            style={{ paddingBottom: composer ? 12 : clearance }}
+          >
+            {children}
+          </View>
+        </ScrollView>
+        {composer ? <ScreenFooter>{composer}</ScreenFooter> : null}
+      </AboveKeyboard>
+    </View>
+  );
+}
