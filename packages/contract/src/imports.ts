@@ -1,36 +1,6 @@
-export const IMPORT_ORIGINS = ["upload", "command", "feed"] as const;
-export type ImportOrigin = (typeof IMPORT_ORIGINS)[number];
-
-export const IMPORT_STATUSES = ["held", "publishing", "done", "failed", "discarded"] as const;
-export type ImportStatus = (typeof IMPORT_STATUSES)[number];
-
-/** Why a full listing waits for staff. */
-export const HOLD_REASONS = ["smaller", "older"] as const;
-export type HoldReason = (typeof HOLD_REASONS)[number];
-
-export const SKIP_CODES = [
-  "vehicleType",
-  "country",
-  "state",
-  "malformed",
-  "lotNumber",
-  "duplicate",
-  "otherSource",
-  "year",
-  "make",
-  "saleDate",
-  "saleTime",
-  "timeZone",
-  "price",
-  "odometer",
-  "outdated",
-  "numberTaken",
-] as const;
-export type SkipCode = (typeof SKIP_CODES)[number];
-
 export const importsContract = {};
 
-export const importsStaffContract = {};
+export { importsStaffContract } from "./imports-staff";
 
 export const importsErrors = {
   TABLE_EMPTY: 400,

@@ -1,17 +1,24 @@
 #!/usr/bin/env node
 import { Command } from "commander";
 import { StartupError } from "../platform/startup-error";
+import { addStaffCommand } from "./add-staff";
+import { CommandError, EXIT } from "./exit";
+import { importLotsCommand } from "./import-lots";
 import { demoCommand, serveCommand } from "./serve";
 
 const program = new Command("car-auction")
   .description("The server for buying cars at US auctions from Georgia")
-  .addCommand(demoCommand)
-  .addCommand(serveCommand);
+  .showHelpAfterError("Add --help for usage.")
+  .exitOverride(({ exitCode }) => process.exit(exitCode === 0 ? 0 : EXIT.usage));
+
+for (const command of [demoCommand, serveCommand, importLotsCommand, addStaffCommand]) {
+  program.addCommand(command.copyInheritedSettings(program));
+}
 
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof StartupError)) throw error;
+  if (!(error instanceof StartupError || error instanceof CommandError)) throw error;
   console.error(error.message);
-  process.exitCode = 1;
+  process.exitCode = error instanceof CommandError ? error.exitCode : EXIT.failed;
 }

@@ -1,7 +1,7 @@
-import { desc, eq } from "drizzle-orm";
+import { and, desc, eq, or } from "drizzle-orm";
 import type { Context } from "../../platform/context";
 import { upsertRows } from "../../platform/database/bulk";
-import { onLotChanges } from "../lots/service";
+import { type LotChange, onLotChanges } from "../lots/service";
 import { type AppearanceRow, appearances } from "./tables";
 
 const MAX_PER_VIN = 100;
@@ -22,13 +22,26 @@ export function recordAppearances(ctx: Context, lots: AppearingLot[]): Promise<v
   return upsertRows(ctx, appearances, ["vin", "lotId", "listedAt"], [...rows.values()]);
 }
 
+/** A VIN that was corrected within one listing never appeared. */
+async function dropMistypedVins(ctx: Context, changes: LotChange[]): Promise<void> {
+  const mistyped = changes.flatMap(({ before, after }) =>
+    before?.vin &&
+    before.vin !== after.vin &&
+    before.listedAt.getTime() === after.listedAt.getTime()
+      ? and(eq(appearances.vin, before.vin), eq(appearances.lotId, before.id))
+      : [],
+  );
+  if (mistyped.length > 0) await ctx.db.delete(appearances).where(or(...mistyped));
+}
+
 export function keepAppearancesCurrent(ctx: Context): void {
-  onLotChanges(ctx, (tx, changes) =>
-    recordAppearances(
+  onLotChanges(ctx, async (tx, changes) => {
+    await dropMistypedVins(tx, changes);
+    await recordAppearances(
       tx,
       changes.map(({ after }) => after),
-    ),
-  );
+    );
+  });
 }
 
 /** Oldest first, by sale date where there is one. */

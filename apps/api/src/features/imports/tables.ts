@@ -3,9 +3,18 @@ import type {
   ImportOrigin,
   ImportStatus,
   SkipCode,
-} from "@car-auction/contract/imports";
+} from "@car-auction/contract/imports-staff";
 import type { Source } from "@car-auction/rules/vocabulary";
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { instant } from "../../platform/database/orm";
 import type { FileProblem } from "../../platform/tables-in/problem";
 import { users } from "../account/tables";
@@ -49,12 +58,17 @@ export type ImportRow = typeof lotImports.$inferSelect;
  * What the files last said of each lot that is still in them. Set beside the lot and a new file, it
  * tells a change at the auction from a change at the desk.
  */
-export const listings = pgTable("listings", {
-  lotId: text().primaryKey(),
-  fingerprint: text().notNull(),
-  saleAt: instant(),
-  currentBid: integer(),
-  /** The row's own time, in files that have one. */
-  updatedAt: instant(),
-});
+export const listings = pgTable(
+  "listings",
+  {
+    source: text().$type<Source>().notNull(),
+    lotNumber: text().notNull(),
+    fingerprint: text().notNull(),
+    saleAt: instant(),
+    currentBid: integer(),
+    /** The row's own time, in files that have one. */
+    updatedAt: instant(),
+  },
+  (table) => [primaryKey({ columns: [table.source, table.lotNumber] })],
+);
 export type ListingRow = typeof listings.$inferSelect;

@@ -3,6 +3,11 @@ import type { TableLayout } from "./layout";
 import { FileError } from "./problem";
 import { readTable, type TableRow } from "./read-table";
 
+/** Throws the error again, as an API error if it is about a file. */
+export function asRefusal(error: unknown): never {
+  throw error instanceof FileError ? refusal(error.problem.code, error.problem.data) : error;
+}
+
 /** Every row of a small uploaded table, or an API error that names what is wrong with the file. */
 export async function readUploadedTable<Field extends string>(
   file: Blob,
@@ -16,7 +21,7 @@ export async function readUploadedTable<Field extends string>(
       if (rows.push(row) > maxRows) throw refusal("TABLE_TOO_LONG", { limit: maxRows });
     }
   } catch (error) {
-    throw error instanceof FileError ? refusal(error.problem.code, error.problem.data) : error;
+    asRefusal(error);
   }
   return rows;
 }

@@ -34,4 +34,28 @@ export default {
     IMPORT_STOPPED:
       "Publishing stopped part of the way; the server's log has the cause. Import the file again to finish it.",
   },
+  actions: {
+    imported: "Uploaded the lot file {{fileName}}",
+    confirm: "Confirmed a full listing (lots: {{lotCount, integer}})",
+    discard: "Discarded a full listing (lots: {{lotCount, integer}})",
+  },
+  skip: {
+    vehicleType: "This vehicle type is not a car, van or motorcycle: {{value}}",
+    country: "The car is in Canada or another country outside the US: {{value}}",
+    state: "“{{value}}” is not a US state",
+    malformed: "The cells do not line up with the header: look for an extra separator or quote",
+    lotNumber: "“{{value}}” is not a lot number",
+    duplicate: "The same lot is already on line {{value}}",
+    otherSource: "The row belongs to the other auction: {{value}}",
+    year: "“{{value}}” is not a model year",
+    make: "The make is missing",
+    saleDate: "The sale date “{{value}}” cannot be read: write it as 2027-01-31",
+    saleTime: "“{{value}}” gives no time of sale: add one, such as 16:30",
+    timeZone: "The time zone “{{value}}” is not known: use one such as EST or UTC",
+    price: "The bid “{{value}}” is unclear: write plain digits, such as 3000",
+    odometer: "The odometer “{{value}}” is unclear: write plain digits, such as 45000",
+    outdated: "A newer row for this lot has already been imported",
+    numberTaken:
+      "This lot number belongs to another car ({{value}}), which has bids or is a sample",
+  },
 };
