@@ -41,14 +41,19 @@ async function sizeOf(path: string): Promise<number> {
   );
 }
 
-async function* bytesOf(path: string, size: number): AsyncGenerator<Buffer> {
+function streamOf(path: string, size: number): ReadableStream<Uint8Array> {
   const showSent = progressOf("Sending", size);
   const file = createReadStream(path);
-  for await (const chunk of file) {
-    yield chunk;
-    showSent(file.bytesRead);
-  }
-  console.error("Checking the whole file");
+  const chunks = file[Symbol.asyncIterator]();
+  return new ReadableStream({
+    async pull(controller) {
+      const { done, value } = await chunks.next();
+      showSent(file.bytesRead);
+      if (!done) return controller.enqueue(value);
+      console.error("Checking the whole file");
+      controller.close();
+    },
+  });
 }
 
 async function runImport(
@@ -63,11 +68,8 @@ async function runImport(
     full: String(options.full ?? false),
     confirm: String(options.confirm ?? false),
   });
-  let state = await call<LotImport>(`/imports?${query}`, {
-    method: "POST",
-    body: bytesOf(path, size),
-    duplex: "half",
-  });
+  const upload = { method: "POST", body: streamOf(path, size), duplex: "half" };
+  let state = await call<LotImport>(`/imports?${query}`, upload);
   const showChecked = progressOf("Publishing", state.lotCount);
   while (state.status === "publishing") {
     await sleep(POLL_MILLIS);

@@ -47,13 +47,12 @@ async function findDateOrder(filePath: string): Promise<DateOrder | null> {
 }
 
 function rowTimeReader(now: Date, order: DateOrder | null): (text: string) => string | null {
-  const latest = now.toISOString();
   return (text) => {
     // Every row has its own time, so Copart's usual form is spared the search through formats.
     const isPlain = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\dZ$/.test(text) && Date.parse(text) > 0;
-    const moment = isPlain ? new Date(text).toISOString() : readMoment({ date: text }, order);
+    const moment = isPlain ? text : readMoment({ date: text }, order);
     if (typeof moment !== "string") return null;
-    return moment < latest ? moment : latest;
+    return new Date(Math.min(Date.parse(moment), now.getTime())).toISOString();
   };
 }
 
