@@ -235,11 +235,13 @@ CREATE TABLE "claims" (
 );
 --> statement-breakpoint
 CREATE TABLE "listings" (
-	"lot_id" text PRIMARY KEY NOT NULL,
+	"source" text NOT NULL,
+	"lot_number" text NOT NULL,
 	"fingerprint" text NOT NULL,
 	"sale_at" timestamp (3) with time zone,
 	"current_bid" integer,
-	"updated_at" timestamp (3) with time zone
+	"updated_at" timestamp (3) with time zone,
+	CONSTRAINT "listings_source_lot_number_pk" PRIMARY KEY("source","lot_number")
 );
 --> statement-breakpoint
 CREATE TABLE "lot_imports" (

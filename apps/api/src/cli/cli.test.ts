@@ -8,9 +8,14 @@ import { liveSettings, signInByMail, startCommand, startServerProcess } from "..
 import { clientFor } from "../testing/server";
 
 const STAFF_EMAIL = "first@example.test";
-let folder, mailbox, env, server, firstStaff;
+const folder = await mkdtemp(join(tmpdir(), "car-auction-cli-"));
+const mailbox = await startMailbox();
+const env = liveSettings(join(folder, "data"), mailbox);
+let server: Awaited<ReturnType<typeof startServerProcess>>;
+let firstStaff: object;
 
-const run = (args: string[], settings = env) => startCommand(args, settings).ended;
+const run = (args: string[], settings: Record<string, string> = env) =>
+  startCommand(args, settings).ended;
 
 async function fileWith(name: string, contents: string) {
   await writeFile(join(folder, name), contents);
@@ -18,9 +23,6 @@ async function fileWith(name: string, contents: string) {
 }
 
 beforeAll(async () => {
-  folder = await mkdtemp(join(tmpdir(), "car-auction-cli-"));
-  mailbox = await startMailbox();
-  env = liveSettings(join(folder, "data"), mailbox);
   firstStaff = await run(["add-staff", " First@Example.test"]);
   server = await startServerProcess(env);
 });

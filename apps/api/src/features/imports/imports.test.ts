@@ -1,19 +1,21 @@
 import { once } from "node:events";
 import { readdir } from "node:fs/promises";
-import { createServer, request } from "node:http";
+import { createServer, request, type ServerResponse } from "node:http";
 import { join } from "node:path";
 import { after, DAY, MINUTE } from "@car-auction/rules/time";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { inTransaction } from "../../platform/database/transaction";
 import { fundedBuyer, winLot } from "../../testing/bids";
 import { BID, copartCsv, copartDay, SALE_DATE, uploadLots } from "../../testing/lot-files";
-import { startTestServer } from "../../testing/server";
+import { startTestServer, type TestServer, type TestUser } from "../../testing/server";
 import { listAppearances } from "../appearances/service";
 import { changeLot, getLot, lockLot, reactToLotChanges } from "../lots/service";
 import { countImportsWaiting, onImportFinished } from "./service";
 
 const FEED_KEY = "member-key-000";
-let server, staff, answerFeed;
+let server: TestServer;
+let staff: TestUser;
+let answerFeed: (response: ServerResponse) => void;
 let feedCalls = 0;
 const feed = createServer((_, response) => {
   feedCalls++;

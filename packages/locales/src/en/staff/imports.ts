@@ -33,6 +33,7 @@ export default {
       "Publishing was interrupted. The file is safe, and the import will go on by itself.",
     IMPORT_STOPPED:
       "Publishing stopped part of the way; the server's log has the cause. Import the file again to finish it.",
+    IMPORT_WORKBOOK_TOO_LARGE: "This workbook is too large to read. Save it as CSV.",
   },
   actions: {
     imported: "Uploaded the lot file {{fileName}}",

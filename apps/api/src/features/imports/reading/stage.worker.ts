@@ -1,10 +1,12 @@
-import { parentPort, workerData } from "node:worker_threads";
+import { parentPort } from "node:worker_threads";
 import { FileError } from "../../../platform/tables-in/problem";
-import { stageFile } from "./stage";
+import { type StageOrder, stageFile } from "./stage";
 
-try {
-  parentPort?.postMessage({ report: await stageFile(workerData) });
-} catch (error) {
-  if (!(error instanceof FileError)) throw error;
-  parentPort?.postMessage({ problem: error.problem });
-}
+parentPort?.on("message", async (order: StageOrder) => {
+  try {
+    parentPort?.postMessage({ report: await stageFile(order) });
+  } catch (error) {
+    if (!(error instanceof FileError)) throw error;
+    parentPort?.postMessage({ problem: error.problem });
+  }
+});
