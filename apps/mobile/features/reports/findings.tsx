@@ -22,7 +22,7 @@ function FindingRow({ finding, first }: { finding: Finding; first: boolean }): R
         <Text variant="muted" className="text-ink">
           {t(`reports.finding.${kind}.body`)}
         </Text>
-        <View className="gap-2 rounded-2xl bg-page p-3">
+        <View className="gap-2 rounded-2xl bg-page p-[12px]">
           <Text variant="label">{t("reports.evidence")}</Text>
           {evidence.map((one) => (
             <View accessible key={`${one.at} ${words.place(one)} ${words.fact(one.fact)}`}>

@@ -10,7 +10,11 @@ import { useHistoryWording } from "./queries";
 const PLOT_HEIGHT = 132;
 const DOT = 10;
 const STROKE = 3;
-const AXIS_TEXT_GROWTH = 1.3;
+// Larger labels would squeeze the plot away; the readings under it grow with the text size.
+const AXIS_TEXT = {
+  allowFontScaling: false,
+  className: "shrink text-[12px] leading-[20px] text-muted",
+};
 
 const keyOf = ({ source, lotNumber, at, miles }: Reading): string =>
   `${source} ${lotNumber} ${at} ${miles}`;
@@ -40,17 +44,16 @@ function Chart({
   const { t, format } = useLocale();
   const [width, setWidth] = useState(0);
   const { points, segments, gridLines } = layOutOdometer(readings, width, PLOT_HEIGHT);
-  const axisText = { variant: "caption", maxFontSizeMultiplier: AXIS_TEXT_GROWTH } as const;
   return (
     <View
       accessible
       role="img"
       aria-label={t("reports.odometer.chart", { first: first.miles, last: last.miles })}
-      className="flex-row gap-3 pr-1"
+      className="flex-row gap-[12px] pr-[5px]"
     >
       <View className="items-end justify-between" style={{ height: PLOT_HEIGHT + 20 }}>
         {gridLines.map(({ miles }) => (
-          <Text key={miles} {...axisText}>
+          <Text key={miles} {...AXIS_TEXT}>
             {format.miles(miles)}
           </Text>
         ))}
@@ -79,12 +82,8 @@ function Chart({
           ))}
         </View>
         <View className="flex-row justify-between gap-2">
-          <Text {...axisText} className="shrink">
-            {format.date(first.at)}
-          </Text>
-          <Text {...axisText} className="shrink text-right">
-            {format.date(last.at)}
-          </Text>
+          <Text {...AXIS_TEXT}>{format.date(first.at)}</Text>
+          <Text {...AXIS_TEXT}>{format.date(last.at)}</Text>
         </View>
       </View>
     </View>

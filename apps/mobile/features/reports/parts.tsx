@@ -25,7 +25,7 @@ export function CarHeader({
           <Icon name="car-outline" size={32} />
         </View>
       )}
-      <View className="min-w-[9rem] flex-1">
+      <View className="shrink grow basis-[9rem]">
         <Text variant="strong">{car ?? t("reports.unknownCar")}</Text>
         <Text variant="muted">{vin}</Text>
       </View>

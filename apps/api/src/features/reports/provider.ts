@@ -37,7 +37,13 @@ function checkedFacts(ctx: Context, facts: ProviderFacts): ProviderFacts | null 
   if (future) throw refusal("READING_IN_FUTURE", { date: future.date });
   const blank =
     titleBrands.length + odometerReadings.length === 0 && accidents === null && owners === null;
-  return blank ? null : { ...facts, titleBrands: [...new Set(titleBrands)] };
+  if (blank) return null;
+  const distinct = new Map(odometerReadings.map((one) => [`${one.date} ${one.miles}`, one]));
+  return {
+    ...facts,
+    titleBrands: [...new Set(titleBrands)],
+    odometerReadings: [...distinct.values()],
+  };
 }
 
 async function keepProviderPdf(

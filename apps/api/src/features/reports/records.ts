@@ -10,7 +10,7 @@ import { photoPaths } from "../lots/service";
 import { lots } from "../lots/tables";
 
 const MAX_APPEARANCES_PER_VIN = 100;
-const MAX_PHOTOS = 6;
+const MAX_PHOTOS = 4;
 
 /** What we hold on one VIN, and what follows from it. */
 export interface Assessment {
