@@ -222,7 +222,7 @@ const CHECKS: Record<FindingKind, Check> = {
 
 /** What is wrong with a car and how we know, worst first. */
 export function findingsOf(records: Records): Finding[] {
-  const listings = records.listings.toSorted((a, b) => a.at.localeCompare(b.at));
+  const listings = [...records.listings].sort((a, b) => a.at.localeCompare(b.at));
   return FINDING_KINDS.map((kind) => ({ kind, ...CHECKS[kind]({ ...records, listings }) }))
     .filter((finding) => finding.evidence.length > 0)
     .sort((a, b) => SEVERITIES.indexOf(a.severity) - SEVERITIES.indexOf(b.severity));
