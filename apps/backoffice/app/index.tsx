@@ -1,1 +1,1 @@
-export { MissingPage as default } from "@car-auction/ui";
+export { HomePage as default } from "@/features/office/home-page";

@@ -1,3 +1,4 @@
+import { officeRoutes, officeStaffRoutes } from "../flows/office/routes";
 import type { Area } from "../platform/area";
 
-export const officeArea = { routes: {}, staffRoutes: {} } satisfies Area;
+export const officeArea = { routes: officeRoutes, staffRoutes: officeStaffRoutes } satisfies Area;

@@ -1,4 +1,5 @@
 import type { Lot } from "@car-auction/contract/lot";
+import { HOUR } from "@car-auction/rules/time";
 import {
   type QueryClient,
   type UseQueryResult,
@@ -45,4 +46,12 @@ export function useLot(id: string | undefined): UseQueryResult<Lot> {
     initialData: loaded?.lot,
     initialDataUpdatedAt: loaded?.at,
   });
+}
+
+/** The lot's own photos at once, then the auction's full list when it comes. */
+export function usePhotos(lot: Lot): string[] {
+  return (
+    useQuery(api.lots.photos.queryOptions({ input: { id: lot.id }, staleTime: HOUR })).data
+      ?.items ?? lot.photos
+  );
 }

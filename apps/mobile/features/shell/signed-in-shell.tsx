@@ -9,6 +9,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BidSheet } from "@/features/bids/bid-sheet";
 import { BuyingPowerBanner } from "@/features/buying-power/banner";
+import { PushBridge } from "@/features/notifications/push-bridge";
 import { WatchlistSync } from "@/features/watchlist/watchlist-sync";
 import { api } from "@/lib/api";
 import { CurrentUser } from "@/lib/current-user";
@@ -48,6 +49,7 @@ export function SignedInShell({ user }: { user: User }): ReactNode {
           </View>
           <BidSheet />
           <LiveUpdates />
+          <PushBridge />
           <WatchlistSync />
         </SheetBanner>
       </CurrentUser>

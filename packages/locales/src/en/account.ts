@@ -43,9 +43,24 @@ export default {
     claims: "Claims",
     notifications: "Notifications",
     settings: "Settings",
+    about: "About",
   },
   provider: {
     button: "Continue with the sign-in provider",
     demoTitle: "Demo sign-in provider",
+  },
+  profile: "Profile",
+  theme: "Theme",
+  themes: {
+    system: "System",
+    light: "Light",
+    dark: "Dark",
+  },
+  textSize: "Text size follows your device's setting.",
+  about: {
+    what: "We bid for you at US car auctions, up to the max that you set, and ship the car to Tbilisi.",
+    sources:
+      "Listings come from the auctions and recalls from NHTSA. Customs figures are indicative.",
+    version: "Version",
   },
 };

@@ -1,1 +1,28 @@
-export default {};
+export default {
+  "new": "New",
+  unread_one: "{{count, integer}} new",
+  unread_other: "{{count, integer}} new",
+  markAllRead: "Mark all as read",
+  empty: "No notifications yet",
+  emptyText: "News of your bids, payments, cars and reports will appear here.",
+  refused:
+    "Notifications are turned off for this app, so you may miss being outbid. Your lists still update.",
+  openSettings: "Open system settings",
+  phoneOnly: "Pushes go to the phone app. Here, news shows while this is open.",
+  types: {
+    outbid: "Outbid",
+    won: "Won a car",
+    payment: "Payments",
+    reportReady: "History report ready",
+    counterOffer: "Counter-offers",
+    bidUpdate: "Other bid news",
+    carUpdate: "Shipping updates",
+    claimReply: "Replies to claims",
+    savedSearch: "New matches for saved searches",
+    watchClosing: "Watchlist: bidding closes soon",
+    watchSaleDate: "Watchlist: sale date set or moved",
+    watchPrice: "Watchlist: price passed your target",
+    watchUnlisted: "Watchlist: no longer listed",
+    watchRelisted: "Watchlist: the same car is back",
+  },
+};

@@ -6,9 +6,9 @@ import type { Context, Tx } from "../../platform/context";
 import { only } from "../../platform/database/orm";
 import { found } from "../../platform/errors";
 import { accountChanged } from "./sessions";
-import { type UserRow, users } from "./tables";
+import { identities, sessions, type UserRow, users } from "./tables";
 
-export function toUser(row: UserRow): User {
+export function toUser({ searchText: _searchText, ...row }: UserRow): User {
   return { ...row, createdAt: row.createdAt.toISOString() };
 }
 
@@ -49,4 +49,20 @@ export function listStaff(ctx: Context): Promise<UserRow[]> {
     .from(users)
     .where(sql`cardinality(${users.staffRoles}) > 0`)
     .orderBy(users.email);
+}
+
+/** Signs the user out everywhere and frees the address for a new account. */
+export async function anonymizeUser(tx: Tx, userId: string): Promise<void> {
+  await tx.db.delete(sessions).where(eq(sessions.userId, userId));
+  await tx.db.delete(identities).where(eq(identities.userId, userId));
+  await tx.db
+    .update(users)
+    .set({
+      name: "",
+      phone: "",
+      email: `${userId}@deleted.invalid`,
+      authSubject: `deleted|${userId}`,
+    })
+    .where(eq(users.id, userId));
+  accountChanged.send(tx, { userId });
 }

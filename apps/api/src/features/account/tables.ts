@@ -1,21 +1,33 @@
 import type { Theme } from "@car-auction/contract/account";
 import type { StaffRole } from "@car-auction/contract/base";
 import type { Language } from "@car-auction/rules/vocabulary";
+import { sql } from "drizzle-orm";
 import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../../platform/database/orm";
 
-export const users = pgTable("users", {
-  id: uuid().primaryKey().defaultRandom(),
-  authSubject: text().notNull().unique(),
-  email: text().notNull().unique(),
-  name: text().notNull().default(""),
-  phone: text().notNull().default(""),
-  language: text().$type<Language>().notNull(),
-  theme: text().$type<Theme>().notNull().default("system"),
-  /** Empty for buyers. */
-  staffRoles: text().array().$type<StaffRole[]>().notNull().default([]),
-  createdAt: instant().notNull(),
-});
+export const users = pgTable(
+  "users",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    authSubject: text().notNull().unique(),
+    email: text().notNull().unique(),
+    name: text().notNull().default(""),
+    phone: text().notNull().default(""),
+    language: text().$type<Language>().notNull(),
+    theme: text().$type<Theme>().notNull().default("system"),
+    /** Empty for buyers. */
+    staffRoles: text().array().$type<StaffRole[]>().notNull().default([]),
+    createdAt: instant().notNull(),
+    /** What staff search. Cyrillic is folded by hand, because `lower` follows the database's locale. */
+    searchText: text().generatedAlwaysAs(
+      sql`translate(lower(name), 'АБВГДЕЁЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯ', 'абвгдеёжзийклмнопрстуфхцчшщъыьэюя') || ' ' || email || ' ' || phone`,
+    ),
+  },
+  (table) => [
+    index().on(table.createdAt, table.id),
+    index("users_staff").on(table.email).where(sql`cardinality(${table.staffRoles}) > 0`),
+  ],
+);
 export type UserRow = typeof users.$inferSelect;
 
 export const sessions = pgTable(

@@ -1,1 +1,43 @@
-export default {};
+export default {
+  waiting: "Waiting for you",
+  nothingWaiting: "Nothing is waiting",
+  since: "Since {{at, dayTime}}",
+  queues: {
+    toPlace: "Bids to place",
+    toRelay: "Counter-offer answers to pass on",
+    toRecord: "Sales with no result",
+    payments: "Payments to confirm",
+    rates: "Rates to enter",
+    imports: "Lot files to confirm",
+    reports: "Reports to release",
+    claims: "Claims to answer",
+    overdue: "Overdue invoices",
+  },
+  findBuyer: "Name, email, phone or transfer reference",
+  joined: "Joined",
+  deposit: "Deposit",
+  recordsOf: "This buyer: {{page}}",
+  who: "Who",
+  what: "What",
+  logEmpty: "No actions yet",
+  addStaff: "Add staff",
+  roles: "Roles",
+  noRoles: "With no role, the account is an ordinary buyer's.",
+  role: {
+    operator: "Operator",
+    finance: "Finance",
+    admin: "Admin",
+  },
+  roleDetail: {
+    operator: "The desk, lots, cars, reports and claims. Every role can do this.",
+    finance: "Confirms, refunds and adjusts money.",
+    admin: "Adds staff and sets their roles.",
+  },
+  actions: {
+    rolesSet: "Set the roles of {{email}}: {{roles}}",
+    removed: "Removed {{email}} from staff",
+  },
+  errors: {
+    LAST_ADMIN: "At least one admin must remain.",
+  },
+};

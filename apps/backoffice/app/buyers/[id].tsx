@@ -1,0 +1,1 @@
+export { BuyerPage as default } from "@/features/office/buyer-page";

@@ -1,0 +1,1 @@
+export { BuyersPage as default } from "@/features/office/buyers-page";
