@@ -35,6 +35,7 @@ CREATE TABLE "users" (
 	"theme" text DEFAULT 'system' NOT NULL,
 	"staff_roles" text[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (translate(lower(name), 'АБВГДЕЁЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯ', 'абвгдеёжзийклмнопрстуфхцчшщъыьэюя') || ' ' || email || ' ' || phone) STORED,
 	CONSTRAINT "users_authSubject_unique" UNIQUE("auth_subject"),
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
@@ -562,6 +563,8 @@ ALTER TABLE "watch_items" ADD CONSTRAINT "watch_items_relisted_lot_id_lots_id_fk
 ALTER TABLE "watch_settings" ADD CONSTRAINT "watch_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "users_staff" ON "users" USING btree ("email") WHERE cardinality("users"."staff_roles") > 0;--> statement-breakpoint
 CREATE INDEX "staff_actions_buyer_id_id_index" ON "staff_actions" USING btree ("buyer_id","id");--> statement-breakpoint
 CREATE INDEX "staff_actions_staff_id_id_index" ON "staff_actions" USING btree ("staff_id","id");--> statement-breakpoint
 CREATE INDEX "bids_user_id_status_updated_at_index" ON "bids" USING btree ("user_id","status","updated_at");--> statement-breakpoint

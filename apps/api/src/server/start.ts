@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { once, setMaxListeners } from "node:events";
 import type { Server } from "node:http";
 import type { AddressInfo } from "node:net";
-import { SECOND } from "@car-auction/rules/time";
+import { MINUTE, SECOND } from "@car-auction/rules/time";
 import { createAdaptorServer } from "@hono/node-server";
 import { areas } from "../areas";
 import type { Area } from "../platform/area";
@@ -49,6 +49,8 @@ function seedOnce(ctx: Context, area: Area, position: number): Promise<void> {
 async function listen(ctx: Context): Promise<number> {
   const { PORT, HOST } = ctx.config;
   const http = createAdaptorServer({ fetch: createApp(ctx).fetch }) as Server;
+  // A 500 MB lot file on a slow line outlasts the default of five minutes.
+  http.requestTimeout = 30 * MINUTE;
   await once(http.listen(PORT, HOST), "listening").catch((error) => {
     throw new StartupError(`Cannot listen on ${HOST}:${PORT} (${error.code}). Set another PORT.`);
   });
