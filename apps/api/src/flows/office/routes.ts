@@ -1,4 +1,5 @@
-import { and, desc, eq, like, or, type SQL, sql } from "drizzle-orm";
+import { depositNumberOf } from "@car-auction/rules/banking";
+import { and, desc, eq, like, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { writeCookie } from "../../features/account/credentials";
 import { signedIn } from "../../features/account/guard";
@@ -25,18 +26,13 @@ const buyers = alias(users, "buyers");
 
 function matching(query: string): SQL | undefined {
   if (query === "") return undefined;
+  const depositNumber = depositNumberOf(query);
+  if (depositNumber) return eq(deposits.number, depositNumber);
   const isPhone = /^[\d\s+()-]+$/.test(query);
   const words = (isPhone ? query.replace(/\D/g, "") : query.toLowerCase()).split(/\s+/);
-  const hasWords = and(
+  return and(
     ...words.map((word) => like(users.searchText, `%${word.replace(/[\\%_]/g, "\\$&")}%`)),
   );
-  const reference = /^\p{L}{0,4}[\s-]?(\d{5,7})$/u.exec(query)?.[1];
-  return reference
-    ? or(
-        hasWords,
-        sql`${users.id} = (select user_id from deposits where number = ${Number(reference)})`,
-      )
-    : hasWords;
 }
 
 export const officeRoutes = {
