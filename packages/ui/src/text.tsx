@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps } from "react-native";
 import { cn } from "./class-names";
 
 // Georgian letters need tall lines.
-const textStyle = cva("font-regular text-ink", {
+const textStyle = cva("min-w-0 max-w-full font-regular text-ink", {
   variants: {
     variant: {
       title: "font-strong text-2xl leading-9",
