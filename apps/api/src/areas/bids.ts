@@ -1,3 +1,5 @@
+import { seedSampleBids } from "../demo/bids";
+import { simulatorSweeps } from "../demo/simulator";
 import { reactToLots } from "../features/bids/service";
 import { onLotChanges } from "../features/lots/service";
 import { expireCounterOffers } from "../flows/bidding/counter-offers";
@@ -12,6 +14,7 @@ export const bidsArea = {
   routes: bidRoutes,
   staffRoutes: deskRoutes,
   jobs: [sendDeskMail],
-  sweeps: [expireCounterOffers, remindDesk, cancelUnplacedBids],
+  sweeps: [expireCounterOffers, remindDesk, ...simulatorSweeps, cancelUnplacedBids],
+  seedDemo: seedSampleBids,
   start: (ctx) => onLotChanges(ctx, reactToLots),
 } satisfies Area;
