@@ -1,7 +1,13 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { withStandings } from "./bid-states";
-import { auctionAmountFor, bidBarOf, checkBidAmount, looksLikeSlippedDigit, lowestLeadingBid } from "./bids";
+import {
+  auctionAmountFor,
+  bidBarOf,
+  checkBidAmount,
+  looksLikeSlippedDigit,
+  lowestLeadingBid,
+} from "./bids";
 import { buyingPowerOf, pauseReasonOf, topUpNeeded } from "./buying-power";
 
 const SEEDED = { seed: 20_270_106, numRuns: 2000 };
@@ -27,14 +33,22 @@ describe("an amount", () => {
     [2000, { existingMax: 3000, buyingPower: 2000 }, { code: "BID_NOT_RAISED", nearest: 3025 }],
     [3025, { existingMax: 3000, buyingPower: -500 }, { topUp: 53, nearest: null }],
   ])("of %d with %j gives %j", (amount, changes, expected) => {
-    expect(checkBidAmount(amount, situation(changes))).toEqual(expected && expect.objectContaining(expected));
+    expect(checkBidAmount(amount, situation(changes))).toEqual(
+      expected && expect.objectContaining(expected),
+    );
   });
 
   const anyCase = fc.record({
-    amount: fc.oneof(fc.nat(9000), fc.nat(360).map((steps) => steps * 25)),
+    amount: fc.oneof(
+      fc.nat(9000),
+      fc.nat(360).map((steps) => steps * 25),
+    ),
     currentBid: fc.nat(4000),
     buyingPower: fc.integer({ min: -2000, max: 8000 }),
-    existingMax: fc.oneof(fc.constant(0), fc.nat(200).map((steps) => steps * 25)),
+    existingMax: fc.oneof(
+      fc.constant(0),
+      fc.nat(200).map((steps) => steps * 25),
+    ),
   });
 
   test("passes exactly when it keeps every rule, and the nearest one offered passes too", () => {

@@ -29,7 +29,11 @@ test("the ready-made buyer has bids in every segment and may bid", async () => {
 
 test("the simulator places, outbids and closes sample lots only, and restocks", async () => {
   const buyer = await fundedBuyer(server, 5000);
-  const sample = { isSample: true, saleTerms: "pure", saleAt: new Date(server.clock.now().getTime() + DAY) };
+  const sample = {
+    isSample: true,
+    saleTerms: "pure",
+    saleAt: new Date(server.clock.now().getTime() + DAY),
+  };
   const entries = [
     [await addLot(server.ctx, { ...sample, lotNumber: "09000001" }), 1100],
     [await addLot(server.ctx, { ...sample, lotNumber: "09000002" }), 20_000],
@@ -37,7 +41,9 @@ test("the simulator places, outbids and closes sample lots only, and restocks", 
   ];
   for (const [lot, maxAmount] of entries) await buyer.api.bids.place({ lotId: lot.id, maxAmount });
   const shown = (field) =>
-    Promise.all(entries.map(async ([lot]) => (await buyer.api.bids.forLot({ lotId: lot.id })).bid[field]));
+    Promise.all(
+      entries.map(async ([lot]) => (await buyer.api.bids.forLot({ lotId: lot.id })).bid[field]),
+    );
   const upcoming = () =>
     server.ctx.db.$count(lots, and(eq(lots.isSample, true), gt(lots.saleAt, server.clock.now())));
   const stocked = await upcoming();

@@ -104,7 +104,10 @@ describe("placing", () => {
     expect((await place(rival, lot, 3000)).status).toBe("outbid");
     const raised = await place(rival, lot, 4275);
     expect(raised).toMatchObject({ status: "active_winning", lot: { currentBid: 1000 } });
-    const seen = [await bidOn(buyer, lot), (await buyer.api.notifications.list({})).items[0].params];
+    const seen = [
+      await bidOn(buyer, lot),
+      (await buyer.api.notifications.list({})).items[0].params,
+    ];
     expect(seen[0].status).toBe("outbid");
     expect(JSON.stringify(seen)).not.toMatch(/:4275\b/);
     await refused(rival.api.bids.answer({ id: bid.id, answer: "accept" }), "NOT_FOUND");
@@ -123,7 +126,10 @@ describe("placing", () => {
     server.clock.advance(7 * DAY);
     await refused(place(buyer, lot, 1600), "BIDDING_PAUSED", { reason: "overdue" });
     await staff.api.staff.wallet.pause({ buyerId: buyer.id, reason: "Papers missing" });
-    expect(await buyer.api.buyingPower.get()).toMatchObject({ pause: "staff", pauseNote: "Papers missing" });
+    expect(await buyer.api.buyingPower.get()).toMatchObject({
+      pause: "staff",
+      pauseNote: "Papers missing",
+    });
   });
 
   test("the history explains every change", async () => {
@@ -201,7 +207,10 @@ describe("the desk", () => {
       server.clock.advance(hours * HOUR);
       await server.settle();
     }
-    expect(mailsAbout(forgotten.lot)).toEqual(["Bids to place before the sale", "Sales with no result"]);
+    expect(mailsAbout(forgotten.lot)).toEqual([
+      "Bids to place before the sale",
+      "Sales with no result",
+    ]);
     expect(mailsAbout(placed.lot)).toEqual(["Sales with no result"]);
     expect((await bidOn(forgotten.buyer, forgotten.lot)).endReason).toBe("never_placed");
     expect(await queued("toRecord")).toContain(placed.lot.id);
@@ -217,7 +226,12 @@ describe("results", () => {
     await desk.recordResult({ id: lot.id, outcome: "won", amount: 2800 });
     await refused(desk.recordResult({ id: lot.id, outcome: "lost" }), "RESULT_ALREADY_RECORDED");
 
-    const quote = await buyer.api.calculator.quote({ bid: 2800, source: "A", vehicleType: "sedan", usState: "GA" });
+    const quote = await buyer.api.calculator.quote({
+      bid: 2800,
+      source: "A",
+      vehicleType: "sedan",
+      usState: "GA",
+    });
     const { invoices, buyingPower } = await buyer.api.wallet.get();
     const won = await bidOn(buyer, lot);
     expect(won).toMatchObject({ status: "won", price: 2800, lot: { status: "closed" } });
@@ -270,7 +284,10 @@ describe("results", () => {
     const operator = await server.staff(["operator"]);
     await refused(operator.api.staff.bids.reverseResult(reversal), "ROLE_REQUIRED");
 
-    expect(await desk.reverseResult(reversal)).toMatchObject({ status: "listed", currentBid: 1000 });
+    expect(await desk.reverseResult(reversal)).toMatchObject({
+      status: "listed",
+      currentBid: 1000,
+    });
     await refused(desk.reverseResult(reversal), "NO_RESULT_TO_REVERSE");
     expect(await bidOn(buyer, lot)).toMatchObject({ status: "active_winning", carId: null });
     expect(await buyer.api.wallet.get()).toMatchObject({
@@ -305,16 +322,24 @@ describe("at the same moment", () => {
   test("ten buyers on one lot leave one leader", async () => {
     const lot = await addLot(server.ctx);
     const buyers = await Promise.all(Array.from({ length: 10 }, () => fundedBuyer(server)));
-    await Promise.all(buyers.map((buyer, position) => place(buyer, lot, 2000 + (position % 5) * 100)));
+    await Promise.all(
+      buyers.map((buyer, position) => place(buyer, lot, 2000 + (position % 5) * 100)),
+    );
     const { bids } = (await desk.desk({ query: lot.id })).items[0];
-    expect(bids.filter(({ status }) => status === "active_winning")).toMatchObject([{ maxAmount: 2400 }]);
+    expect(bids.filter(({ status }) => status === "active_winning")).toMatchObject([
+      { maxAmount: 2400 },
+    ]);
   });
 
   test("a double tap and a retry hold the max once", async () => {
     const buyer = await fundedBuyer(server);
     const lot = await addLot(server.ctx);
-    const keyed = { api: clientFor(server.url, { ...buyer.headers, "idempotency-key": randomUUID() }) };
-    const answers = await Promise.all([buyer, buyer, keyed, keyed].map((caller) => place(caller, lot, 3000)));
+    const keyed = {
+      api: clientFor(server.url, { ...buyer.headers, "idempotency-key": randomUUID() }),
+    };
+    const answers = await Promise.all(
+      [buyer, buyer, keyed, keyed].map((caller) => place(caller, lot, 3000)),
+    );
     expect(new Set(answers.map(({ id }) => id)).size).toBe(1);
     expect((await buyer.api.buyingPower.history({})).items).toHaveLength(2);
   });
@@ -329,7 +354,9 @@ describe("at the same moment", () => {
   test("accepting as the deadline passes has one outcome", async () => {
     for (const delay of [0, 2, 5, 10, 20]) {
       const { buyer, lot, bid } = await countered();
-      const accepting = fulfilled([1, 2].map(() => buyer.api.bids.answer({ id: bid.id, answer: "accept" })));
+      const accepting = fulfilled(
+        [1, 2].map(() => buyer.api.bids.answer({ id: bid.id, answer: "accept" })),
+      );
       await new Promise((resolve) => setTimeout(resolve, delay));
       server.clock.advance(HOUR);
       await server.settle();
