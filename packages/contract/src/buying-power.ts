@@ -30,7 +30,8 @@ const buyingPowerSchema = z.object({
 export type BuyingPower = z.infer<typeof buyingPowerSchema>;
 
 const holdSchema = z.object({
-  bidId: id,
+  /** The bid's id. */
+  id,
   lotId: z.string(),
   lotName: z.string(),
   status: z.enum(BID_STATUSES),

@@ -4,10 +4,10 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import { lots } from "../features/lots/tables";
 import { fundedBuyer } from "../testing/bids";
 import { addLot } from "../testing/lots";
-import { startTestServer } from "../testing/server";
+import { startTestServer, type TestServer } from "../testing/server";
 import { DEMO_BUYER_EMAIL } from "./accounts";
 
-let server;
+let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer({ seedDemo: true });
 });

@@ -1,1 +1,1 @@
-export { MoreScreen as default } from "@/features/account/more-screen";
+export { MyBidsScreen as default } from "@/features/bids/my-bids-screen";

@@ -1,1 +1,62 @@
-export default {};
+export default {
+  headline: "Your max bid: {{amount, usd}}",
+  headlineUnknown: "Your max bid: …",
+  opensSum: "Shows how it is worked out",
+  topUpToBid: "Top up to bid",
+  topUp: "Top up",
+  topUpAmount: "Top up {{amount, usd}}",
+  lastRight: "Last right on {{at, dayTime}}",
+  offlineLastRight: "Offline. Last right on {{at, dayTime}}",
+  pendingShort: "+{{amount, usd}} once your top-up is confirmed",
+  uncoveredShort: "Your deposit no longer covers your bids",
+  paused: "Bidding is paused",
+  pause: {
+    staff: {
+      short: "Paused by our team. Contact us to go on.",
+      long: "Our team paused new bids and raises. Contact us to lift the pause. Reason: {{reason}}",
+    },
+    overdue: {
+      short: "Paused. Pay the overdue invoice to go on.",
+      long: "An invoice is overdue. You can bid again as soon as it is paid.",
+    },
+    unpaid_wins: {
+      short: "Paused. Pay for a won car or top up.",
+      long: "Cars you have won but not paid for use up your whole limit. Pay for one, or top up, to bid again.",
+    },
+  },
+  openInvoice: "Open the invoice",
+  openWallet: "Open Wallet",
+  title: "Your max bid",
+  subtitle: "Your deposit × {{multiple}}, less your open bids",
+  depositTimes: "Deposit {{balance, usd}} × {{multiple}}",
+  otherBids: "Other open bids",
+  left: "Left to bid with",
+  until: {
+    sale: "Held until the sale, {{at, dayTime}}",
+    answer: "Held until you answer, {{at, dayTime}} at the latest",
+    result: "Held until we record the sale's result",
+    unscheduled: "Held until the sale, which has no date yet",
+  },
+  outbidStillHolds:
+    "An outbid max stays at the auction, so it holds its amount until the sale ends. Raising it takes only the difference.",
+  uncovered:
+    "Your open bids are {{amount, usd}} more than your deposit covers. They stand, but you cannot bid more until they are covered.",
+  pendingTitle: "{{amount, usd}} in top-ups is waiting for us",
+  pending: "Once confirmed it adds {{willAdd, usd}}, which makes your max bid {{total, usd}}.",
+  history: "Why it changed",
+  noHistory: "Nothing yet. Your first confirmed top-up will show here.",
+  became: "to {{amount, usd}}",
+  cause: {
+    placed: "You set a max",
+    raised: "You raised a max",
+    restored: "A raise was rejected",
+    reopened: "A result was corrected",
+    won: "You won a car",
+    lost: "A bid was lost",
+    cancelled: "A bid was cancelled",
+    topup: "A top-up was confirmed",
+    invoice_payment: "An invoice was paid from the deposit",
+    refund: "Deposit was refunded",
+    adjustment: "We adjusted the deposit",
+  },
+};

@@ -38,7 +38,7 @@ export function endBid(bid: BidRow, endReason: EndReason, note: string | null = 
 export function announceBids(tx: Tx, userIds: string[]): void {
   if (userIds.length === 0) return;
   announce(tx, userIds, "bids", "buyingPower", "wallet", "watchlist", "lots");
-  announce(tx, STAFF, "bids", "office");
+  announce(tx, STAFF, "bids", "wallet", "office");
 }
 
 function movesOf({ lot, bids, changed }: BookChange, now: Date): BidMove[] {

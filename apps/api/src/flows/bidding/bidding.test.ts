@@ -6,12 +6,12 @@ import { addLot } from "../../testing/lots";
 import { startMailbox } from "../../testing/mailbox";
 import { fundDeposit } from "../../testing/money";
 import { publishSampleRates } from "../../testing/rates";
-import { clientFor, startTestServer } from "../../testing/server";
+import { clientFor, startTestServer, type TestServer, type TestUser } from "../../testing/server";
 
-let server;
-let mailbox;
-let staff;
-let desk;
+let server: TestServer;
+let mailbox: Awaited<ReturnType<typeof startMailbox>>;
+let staff: TestUser;
+let desk: TestUser["api"]["staff"]["bids"];
 
 beforeAll(async () => {
   mailbox = await startMailbox();

@@ -105,7 +105,8 @@ test(`${STEPS} random bid and wallet actions keep every invariant (seed ${SEED})
   while (trail.length < STEPS) {
     const name = world.pick(bag);
     const { bids, invoices, ledger } = world;
-    const refusal = await ACTIONS[name][1](world).then(
+    const attempt = async () => ACTIONS[name][1](world);
+    const refusal = await attempt().then(
       () => null,
       (error) => error,
     );

@@ -25,7 +25,7 @@ export const buyingPowerRoutes = {
     return {
       hasMore,
       items: items.map(({ bid, lot }) => ({
-        bidId: bid.id,
+        id: bid.id,
         lotId: lot.id,
         lotName: lotName(lot),
         status: bid.status,

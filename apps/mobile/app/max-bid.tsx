@@ -1,0 +1,1 @@
+export { MaxBidScreen as default } from "@/features/buying-power/max-bid-screen";
