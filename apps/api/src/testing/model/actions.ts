@@ -84,13 +84,16 @@ const pending = (world: World, type: string) =>
  */
 export const ACTIONS: Record<string, [number, (world: World) => Promise<unknown>]> = {
   bid: [
-    14,
+    18,
     async (world) => {
-      const listed = world.lots.filter(({ status }) => status === "listed").slice(-4);
+      const soon = after(world.server.clock.now(), HOUR);
+      const listed = world.lots.filter(
+        ({ status, saleAt }) => status === "listed" && saleAt > soon,
+      );
       const lot =
         listed.length < 3
           ? await addLot(world.server.ctx)
-          : world.pick([...listed, ...listed, world.pick(world.lots)]);
+          : world.pick([...listed, ...listed, ...listed, world.pick(world.lots)]);
       await bid(world, lot, world.pick(world.buyers));
     },
   ],
@@ -150,21 +153,22 @@ export const ACTIONS: Record<string, [number, (world: World) => Promise<unknown>
   win: [3, (world) => result(world, "won", [-25, 0, 0, 25])],
   lose: [1, (world) => result(world, "lost", [100])],
   counter: [4, (world) => result(world, "counter", [110, 110, 9000])],
-  accept: [2, (world) => answer(world, "accept")],
-  decline: [1, (world) => answer(world, "decline")],
+  accept: [5, (world) => answer(world, "accept")],
+  decline: [2, (world) => answer(world, "decline")],
   reverseMistake: [2, (world) => reverse(world, "mistake", ["won", "lost", "counter_pending"])],
   reverseDefault: [1, (world) => reverse(world, "default", ["won"])],
   wait: [
-    3,
+    2,
     async (world) => {
-      world.server.clock.advance(world.pick([2 * HOUR, 2 * HOUR, DAY, 3 * DAY]));
+      world.server.clock.advance(world.pick([2 * HOUR, DAY, 6 * DAY]));
       await world.server.settle();
+      await world.signIn();
     },
   ],
 
   topUp: [
     3,
-    (world) => world.pick(world.buyers).api.wallet.topUp({ amount: world.pick([300, 5000]) }),
+    (world) => world.pick(world.buyers).api.wallet.topUp({ amount: world.pick([300, 3000, 7000]) }),
   ],
   confirmTopUp: [
     3,
@@ -219,7 +223,7 @@ export const ACTIONS: Record<string, [number, (world: World) => Promise<unknown>
     2,
     async (world) => {
       const buyerId = world.pick(world.buyers).id;
-      const amount = world.pick([75, -200, 100 - world.balances.get(buyerId)]);
+      const amount = world.pick([75, -200, -1 - Math.floor(world.balances.get(buyerId) * 0.8)]);
       await world.money.adjust({ buyerId, amount, reason });
       world.credit(buyerId, amount);
     },
@@ -233,7 +237,7 @@ export const ACTIONS: Record<string, [number, (world: World) => Promise<unknown>
     },
   ],
   resume: [
-    4,
+    8,
     async (world) => {
       const buyerId = world.pick([...world.paused]);
       await world.money.resume({ buyerId });

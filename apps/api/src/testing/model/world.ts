@@ -47,6 +47,12 @@ export async function createWorld(server: TestServer, seed: number) {
       if (items.length === 0) throw new NothingToPick();
       return items[Math.floor(random() * items.length)];
     },
+    /** Sessions run out as the weeks pass. */
+    async signIn() {
+      for (const buyer of buyers) Object.assign(buyer, await server.buyer({ email: buyer.email }));
+      const { api } = await server.staff();
+      Object.assign(this, { desk: api.staff.bids, money: api.staff.wallet });
+    },
     async reread() {
       Object.assign(this, await readTables(server));
     },
