@@ -1,7 +1,9 @@
 import { LEAD_MINUTES, WATCH_LIMITS } from "@car-auction/rules/watchlist";
 import { z } from "zod";
-import { dollars, listOf, moment, positiveDollars, route } from "./base";
+import { dollars, id, listOf, moment, positiveDollars, route } from "./base";
+import { bareBidSchema } from "./bids";
 import { lotIdSchema, lotSchema } from "./lot";
+import { REPORT_STATUSES } from "./report";
 
 export const watchNoteSchema = z.string().trim().max(WATCH_LIMITS.noteLength, "watchNoteTooLong");
 
@@ -35,6 +37,13 @@ const watchSettingsSchema = z.object({
 });
 export type WatchSettings = z.infer<typeof watchSettingsSchema>;
 
+const watchStandingSchema = z.object({
+  /** The latest for each lot. */
+  bids: z.array(bareBidSchema),
+  reports: z.array(z.object({ id, vin: z.string(), status: z.enum(REPORT_STATUSES) })),
+});
+export type WatchStanding = z.infer<typeof watchStandingSchema>;
+
 const oneLot = z.object({ lotId: lotIdSchema });
 
 // Each of these is safe to repeat as it is, and its answer is too large to keep for a replay.
@@ -42,6 +51,11 @@ const repeatable = { unwrapped: true };
 
 export const watchlistContract = {
   list: route("GET", "/watchlist", "Starred lots, soonest sale first").output(watchlistSchema),
+  standing: route(
+    "GET",
+    "/watchlist/standing",
+    "The buyer's bids and reports on starred lots",
+  ).output(watchStandingSchema),
   star: route("PUT", "/watchlist/{lotId}", "Star a lot, or change its note or target", repeatable)
     .input(oneLot.extend(watchDetailsSchema.shape))
     .output(watchlistSchema),

@@ -7,6 +7,7 @@ import { getLot } from "../lots/service";
 import { listWatched } from "./list";
 import { moveStar, starLot, unstarLots } from "./service";
 import { changeSettings, readSettings } from "./settings";
+import { readStanding } from "./standing";
 
 async function changeThenList(
   { ctx, user }: { ctx: Context; user: { id: string } },
@@ -20,6 +21,8 @@ const routes = signedIn.watchlist;
 
 export const watchlistRoutes = {
   list: routes.list.handler(({ context: { ctx, user } }) => listWatched(ctx, user.id)),
+
+  standing: routes.standing.handler(({ context: { ctx, user } }) => readStanding(ctx, user.id)),
 
   star: routes.star.handler(({ context, input: { lotId, ...details } }) =>
     changeThenList(context, (tx, userId) => starLot(tx, userId, lotId, details)),

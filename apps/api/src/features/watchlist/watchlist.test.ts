@@ -1,5 +1,6 @@
 import { after, DAY } from "@car-auction/rules/time";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { fundedBuyer } from "../../testing/bids";
 import { addLot } from "../../testing/lots";
 import { startTestServer, type TestServer } from "../../testing/server";
 import { fillWatchlist, publishLot, reviseLot } from "../../testing/watchlist";
@@ -155,4 +156,25 @@ test("settings start at an hour in Tbilisi, change one at a time, and refuse an 
     code: "UNKNOWN_TIME_ZONE",
   });
   expect(await watchlist.settings()).toEqual({ leadMinutes: 180, timeZone: "Europe/Berlin" });
+});
+
+test("standing holds the buyer's own bids and reports, for starred lots only", async () => {
+  const [buyer, rival] = [await fundedBuyer(server, 1000), await fundedBuyer(server)];
+  const [starred, other] = [await addLot(server.ctx), await addLot(server.ctx)];
+  await buyer.api.watchlist.star({ lotId: starred.id });
+  for (const { id, vin } of [starred, other]) {
+    await buyer.api.bids.place({ lotId: id, maxAmount: 2000 });
+    await buyer.api.reports.order({ vin });
+  }
+  await rival.api.bids.place({ lotId: starred.id, maxAmount: 3000 });
+
+  expect(await buyer.api.watchlist.standing()).toMatchObject({
+    bids: [{ lotId: starred.id, maxAmount: 2000, status: "outbid" }],
+    reports: [{ vin: starred.vin }],
+  });
+  expect(await rival.api.watchlist.standing()).toEqual({ bids: [], reports: [] });
+});
+
+test("the list needs a session", async () => {
+  await expect(server.anonymous.watchlist.list()).rejects.toMatchObject({ status: 401 });
 });
