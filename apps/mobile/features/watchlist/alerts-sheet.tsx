@@ -1,15 +1,19 @@
 import { useAction, useLocale, useOnline } from "@car-auction/client";
-import { NOTIFICATION_TYPES } from "@car-auction/contract/notifications";
 import { LEAD_MINUTES, NIGHT } from "@car-auction/rules/watchlist";
-import { ActionError, Loaded, OfflineNotice, Segments, Sheet, Text, Toggle } from "@car-auction/ui";
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  ActionError,
+  Loaded,
+  MenuRow,
+  OfflineNotice,
+  Segments,
+  Sheet,
+  Text,
+} from "@car-auction/ui";
+import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { api } from "@/lib/api";
-import { keepOffline } from "@/lib/offline-cache";
 import { useWatchSettings } from "./queries";
-
-const ALERT_TYPES = NOTIFICATION_TYPES.filter((type) => type.startsWith("watch"));
 
 function LeadTime(): ReactNode {
   const { t } = useLocale();
@@ -50,6 +54,13 @@ export function AlertsSheet({ onClose }: { onClose(): void }): ReactNode {
   return (
     <Sheet open title={t("watchlist.alerts.title")} onClose={onClose} footer={<OfflineNotice />}>
       <LeadTime />
+      <MenuRow
+        icon="options-outline"
+        label={t("watchlist.alerts.choose")}
+        detail={t("watchlist.alerts.kinds")}
+        href="/settings"
+        onPress={onClose}
+      />
     </Sheet>
   );
 }

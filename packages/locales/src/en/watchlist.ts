@@ -130,6 +130,8 @@ export default {
     hours: "{{hours}} h",
     night:
       "A reminder that would fall between {{starts}}:00 and {{ends}}:00 comes at {{evening}}:00 the evening before ({{zone}}).",
+    choose: "Turn alerts on or off",
+    kinds: "Closing soon, sale date, target price, no longer listed, back at auction",
   },
   compare: {
     title: "Compare",
