@@ -91,7 +91,7 @@ test("lots are grouped by sale day in the buyer's zone, and ended ones clear tog
     .toBe(
       "Today, Camry, Tomorrow, Corolla, This week, Supra, Later, Prius, No date yet, Sienna, Ended, Yaris",
     );
-  await expect(card(page, lots["Camry"])).toContainText(/Bidding closes in 4\sh 29\smin/);
+  await expect(card(page, lots.Camry)).toContainText(/Bidding closes in 4\sh 29\smin/);
 
   await button(page, "Clear ended").click();
   await expect.poll(async () => (await starred(buyer)).length).toBe(5);
