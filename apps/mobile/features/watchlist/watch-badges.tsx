@@ -9,7 +9,7 @@ import { canStillBeBought } from "@car-auction/rules/watchlist";
 import { Badge, Countdown, type Tone } from "@car-auction/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { BidStatus } from "@/features/bids/bid-status";
+import { BidStatusBadge } from "@/features/bids/bid-status";
 import { useBuyingPower } from "@/features/buying-power/queries";
 import { useOutbox } from "./outbox";
 import type { LotStanding } from "./queries";
@@ -72,7 +72,7 @@ export function WatchBadges({ lot, standing, now }: WatchBadgesProps): ReactNode
   return (
     <View className="flex-row flex-wrap gap-1.5">
       <ClosingBadge lot={lot} now={now} />
-      {standing.bid && <BidStatus bid={standing.bid} />}
+      {standing.bid && <BidStatusBadge status={standing.bid.status} />}
       <ReachBadge lot={lot} standing={standing} now={now} />
       {report && (
         <Badge

@@ -179,3 +179,37 @@ describe("the same VIN is back", () => {
     expect([await noVin.names(), await withVin.names()]).toEqual([[], []]);
   });
 });
+
+test("a real import keeps a watched lot that left the file, and alerts once", async () => {
+  const [staff, { api }] = [await server.staff(), await server.buyer()];
+  const upload = async (...lots) => {
+    const header = "lotNumber,vin,year,make,model,usState,saleAt,currentBid";
+    const rows = lots.map(
+      ([number, serial, bid]) =>
+        `${number},4T1B11HK0KU00000${serial},2021,Toyota,Camry,GA,2027-03-12T16:00:00Z,${bid}`,
+    );
+    const body = new FormData();
+    body.set("source", "B");
+    body.set("full", "true");
+    body.set("file", new File([[header, ...rows].join("\n")], "lots.csv"));
+    const url = `${server.url}/api/staff/lots/import`;
+    const response = await fetch(url, { method: "POST", headers: staff.headers, body });
+    expect(response.status).toBe(200);
+  };
+  await upload([30000001, 1, 900], [30000002, 2, 900]);
+  await api.watchlist.star({ lotId: "B-30000001", note: "Keep me" });
+  await api.watchlist.star({ lotId: "B-30000002", targetPrice: 1000 });
+  for (const _ of [1, 2]) await upload([30000003, 1, 0], [30000002, 2, 1100]);
+
+  const { items } = await api.notifications.list({});
+  expect(items.map(({ type }) => type).sort()).toEqual([
+    "watchPrice",
+    "watchRelisted",
+    "watchUnlisted",
+  ]);
+  expect((await api.watchlist.list()).items[1]).toMatchObject({
+    note: "Keep me",
+    lot: { id: "B-30000001", status: "unlisted", currentBid: 900 },
+    relistedAs: { id: "B-30000003" },
+  });
+});
