@@ -53,15 +53,14 @@ export const bidsStaffContract = {
         queue: z.enum(DESK_QUEUES).default("toPlace"),
         /** A VIN or a lot number. It finds any lot, whatever the queue. */
         query: z.string().max(LIMITS.queryLength).optional(),
+        /** Every lot that this buyer bid on, latest change first, whatever the queue. */
+        buyerId: id.optional(),
       }),
     )
     .output(pageOf(deskLotSchema)),
   deskCounts: route("GET", "/staff/desk/counts", "How many lots wait for the desk").output(
     z.object({ toPlace: z.int(), toRecord: z.int(), toRelay: z.int() }),
   ),
-  list: route("GET", "/staff/bids", "One buyer's bids, latest change first")
-    .input(pageQuery.extend({ buyerId: id }))
-    .output(pageOf(bareBidSchema.extend({ lot: lotSchema }))),
 
   markPlaced: route("POST", "/staff/bids/{id}/placed", "Record that a max is at the auction")
     .input(z.object({ id, maxAmount: positiveDollars }))

@@ -12,9 +12,10 @@ import { type DeskTask, TaskSheet } from "./task-sheet";
 
 export function DeskPage(): ReactNode {
   const { t, format } = useLocale();
-  const params = useLocalSearchParams<{ queue?: string; query?: string }>();
+  const params = useLocalSearchParams<{ queue?: string; buyerId?: string }>();
+  const { buyerId } = params;
   const queue = DESK_QUEUES.find((name) => name === params.queue) ?? "toPlace";
-  const [typed, setTyped] = useState(params.query ?? "");
+  const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed.trim());
   const [task, setTask] = useState<DeskTask | null>(null);
 
@@ -22,7 +23,7 @@ export function DeskPage(): ReactNode {
     useQuery(api.staff.bids.deskCounts.queryOptions()).data ?? {};
   const lots = useInfiniteQuery(
     api.staff.bids.desk.infiniteOptions({
-      input: (page: number) => ({ queue, query, page }),
+      input: (page: number) => ({ queue, query, buyerId, page }),
       ...paged,
     }),
   );
@@ -47,10 +48,10 @@ export function DeskPage(): ReactNode {
       <Segments
         label={t("staff.bids.queues")}
         options={DESK_QUEUES.map((value) => ({ value, label: labelOf(value) }))}
-        value={query ? null : queue}
+        value={query || buyerId ? null : queue}
         onChange={(chosen) => {
           setTyped("");
-          router.setParams({ queue: chosen, query: undefined });
+          router.setParams({ queue: chosen, buyerId: undefined });
         }}
       />
       <Loaded query={lots}>

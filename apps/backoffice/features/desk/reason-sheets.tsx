@@ -91,7 +91,7 @@ export function ReverseSheet(props: LotSheetProps): ReactNode {
           label={t("staff.bids.task.reverse")}
           options={REVERSALS.map((value) => ({ value, label: t(`staff.bids.reversal.${value}`) }))}
           value={kind}
-          onChange={setKind}
+          onChange={(chosen) => setKind(chosen)}
         />
       )}
     </ReasonSheet>

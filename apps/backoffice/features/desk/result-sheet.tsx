@@ -56,7 +56,7 @@ export function ResultSheet(props: LotSheetProps): ReactNode {
           }),
         )}
         value={outcome}
-        onChange={setOutcome}
+        onChange={(chosen) => setOutcome(chosen)}
       />
       {outcome && outcome !== "lost" && (
         <Segments
@@ -66,7 +66,7 @@ export function ResultSheet(props: LotSheetProps): ReactNode {
             label: `${buyer.name} · ${format.usd(maxAmount)}`,
           }))}
           value={bidId}
-          onChange={setBidId}
+          onChange={(chosen) => setBidId(chosen)}
         />
       )}
       {outcome && (

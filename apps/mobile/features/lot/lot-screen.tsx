@@ -18,6 +18,7 @@ import {
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { BidAction } from "@/features/bids/bid-action";
 import { DeliveredPrice } from "@/features/calculator/delivered-price";
 import { LotFindings } from "@/features/reports/lot-findings";
 import { WatchStar } from "@/features/watchlist/watch-star";
@@ -63,6 +64,7 @@ function PriceCard({ lot }: { lot: Lot }): ReactNode {
         label={t("lot.field.saleAt")}
         value={lot.saleAt ? format.dayTime(lot.saleAt) : t("lot.noSaleDate")}
       />
+      <BidAction lot={lot} />
     </Card>
   );
 }

@@ -30,6 +30,13 @@ import { toBareBid } from "./views";
 type WaitingQueue = Exclude<DeskQueue, "open" | "recorded">;
 type LotPage = { items: { lot: LotRow }[]; hasMore: boolean };
 
+interface DeskFilter {
+  queue: DeskQueue;
+  query?: string;
+  buyerId?: string;
+  page: number;
+}
+
 /** Which bids, joined to their lots, put a lot in a queue. */
 function inQueue(queue: Exclude<DeskQueue, "recorded">, now: Date): SQL | undefined {
   return {
@@ -59,6 +66,23 @@ function lotsInQueue(ctx: Context, queue: DeskQueue, page: number): Promise<LotP
       .orderBy(lots.saleAt, lots.id),
     page,
   );
+}
+
+function lotsOfBuyer(ctx: Context, buyerId: string, page: number): Promise<LotPage> {
+  return readPage(
+    ctx.db
+      .select({ lot: lots })
+      .from(bids)
+      .innerJoin(lots, eq(lots.id, bids.lotId))
+      .where(eq(bids.userId, buyerId))
+      .orderBy(desc(bids.updatedAt), bids.id),
+    page,
+  );
+}
+
+function chooseLots(ctx: Context, { queue, query, buyerId, page }: DeskFilter): Promise<LotPage> {
+  if (query?.trim()) return findLots(ctx, query.trim(), page);
+  return buyerId ? lotsOfBuyer(ctx, buyerId, page) : lotsInQueue(ctx, queue, page);
 }
 
 /** By VIN, by lot number (`#41633106` too) or by id. */
@@ -111,12 +135,9 @@ async function withBidsAndResults(ctx: Context, page: LotRow[]): Promise<DeskLot
 
 export async function readDesk(
   ctx: Context,
-  { queue, query, page }: { queue: DeskQueue; query?: string; page: number },
+  filter: DeskFilter,
 ): Promise<{ items: DeskLot[]; hasMore: boolean }> {
-  const sought = query?.trim();
-  const { items, hasMore } = await (sought
-    ? findLots(ctx, sought, page)
-    : lotsInQueue(ctx, queue, page));
+  const { items, hasMore } = await chooseLots(ctx, filter);
   return {
     items: await withBidsAndResults(
       ctx,

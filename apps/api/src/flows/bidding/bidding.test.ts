@@ -188,6 +188,11 @@ describe("the desk", () => {
     expect((await desk.desk({ query: "%" })).items).toEqual([]);
   });
 
+  test("lists one buyer's lots", async () => {
+    const [{ buyer, lot }] = [await bidding(), await bidding()];
+    expect((await desk.desk({ buyerId: buyer.id })).items).toMatchObject([{ lot: { id: lot.id } }]);
+  });
+
   test("a moved sale keeps the bid, and a withdrawn lot cancels it", async () => {
     const { buyer, lot } = await bidding();
     await refused(desk.setSaleDate({ id: lot.id, saleAt: inTime(-HOUR) }), "MOMENT_PASSED");

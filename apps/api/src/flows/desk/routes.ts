@@ -7,10 +7,8 @@ import { logStaffAction, type StaffAction } from "../../features/audit/service";
 import {
   type BidWithLot,
   countDeskWaiting,
-  listBids,
   readDesk,
   toBareBid,
-  toBid,
 } from "../../features/bids/service";
 import { toLot } from "../../features/lots/service";
 import type { Context, Tx } from "../../platform/context";
@@ -72,11 +70,6 @@ export const deskRoutes = {
   deskCounts: desk.deskCounts.handler(async ({ context }) => {
     const { toPlace, toRecord, toRelay } = await countDeskWaiting(context.ctx);
     return { toPlace: toPlace.count, toRecord: toRecord.count, toRelay: toRelay.count };
-  }),
-
-  list: desk.list.handler(async ({ context, input: { buyerId, page } }) => {
-    const { items, hasMore } = await listBids(context.ctx, { userId: buyerId, page });
-    return { items: items.map(toBid), hasMore };
   }),
 
   markPlaced: desk.markPlaced.handler(({ context, input }) =>
