@@ -17,7 +17,8 @@ export const bankDetailsEntrySchema = z.object({
 export const bankDetailsSchema = bankDetailsEntrySchema.extend({ isSample: z.boolean() });
 export type BankDetails = z.infer<typeof bankDetailsSchema>;
 
-export const holidaySchema = z.object({ day, name: z.string().trim().max(80, "tooLong") });
+export const MAX_HOLIDAY_NAME = 80;
+const holidaySchema = z.object({ day, name: z.string().trim().max(MAX_HOLIDAY_NAME, "tooLong") });
 export type Holiday = z.infer<typeof holidaySchema>;
 
 export const settingsContract = {};

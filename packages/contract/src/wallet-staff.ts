@@ -37,30 +37,48 @@ export const statementLineSchema = z.object({
 });
 export type StatementLine = z.infer<typeof statementLineSchema>;
 
-export const undeclaredTopUpSchema = statementLineSchema.extend({ reference: text(40) });
-
-export const chargeLineSchema = z
-  .object({
-    key: z.enum(INVOICE_LINE_KEYS).exclude(["bid", "discount"]),
-    amount: positiveDollars,
-    note: z.string().trim().max(200, "tooLong").optional(),
-  })
-  .refine((line) => line.key !== "other" || line.note, { path: ["note"], error: "required" });
+export const chargeLineFields = z.object({
+  key: z.enum(INVOICE_LINE_KEYS).exclude(["bid", "discount"]),
+  amount: positiveDollars,
+  note: z.string().trim().max(200, "tooLong").optional(),
+});
+export const otherCostNeedsNote = z.refine<{ key: string; note?: string }>(
+  (line) => line.key !== "other" || line.note,
+  { path: ["note"], error: "required" },
+);
+const chargeLineSchema = chargeLineFields.check(otherCostNeedsNote);
 export type ChargeLine = z.infer<typeof chargeLineSchema>;
 
 const search = z.string().max(LIMITS.queryLength).overwrite(normalizeBankCode).optional();
 
+const transactionFilterSchema = z.object({
+  status: z.enum(TRANSACTION_STATUSES).optional(),
+  type: z.enum(TRANSACTION_TYPES).optional(),
+  buyerId: id.optional(),
+  invoiceId: id.optional(),
+  /** A personal reference, an invoice's number or the bank's reference. */
+  reference: search,
+});
+export type TransactionFilter = z.infer<typeof transactionFilterSchema>;
+
+const invoiceFilterSchema = z.object({
+  status: z.enum([...INVOICE_STATUSES, "unpaid"]).optional(),
+  buyerId: id.optional(),
+  carId: id.optional(),
+  /** `INV-1001`, or just its digits. */
+  number: search,
+});
+export type InvoiceFilter = z.infer<typeof invoiceFilterSchema>;
+
+const buyerMoneySchema = moneySchema.extend({
+  reference: z.string(),
+  pauseReason: z.string().nullable(),
+});
+export type BuyerMoney = z.infer<typeof buyerMoneySchema>;
+
 export const walletStaffContract = {
   transactions: route("GET", "/staff/transactions", "Transactions; pending ones oldest first")
-    .input(
-      pageQuery.extend({
-        status: z.enum(TRANSACTION_STATUSES).optional(),
-        type: z.enum(TRANSACTION_TYPES).optional(),
-        buyerId: id.optional(),
-        /** A personal reference, an invoice's number or the bank's reference. */
-        reference: search,
-      }),
-    )
+    .input(pageQuery.extend(transactionFilterSchema.shape))
     .output(pageOf(staffTransactionSchema)),
   confirmTopUp: route("POST", "/staff/topups/{id}/confirm", "Confirm a top-up", FINANCE)
     .input(statementLineSchema.extend({ id }))
@@ -72,12 +90,12 @@ export const walletStaffContract = {
     .input(reasonSchema.extend({ id }))
     .output(transactionSchema),
   recordTopUp: route("POST", "/staff/topups", "Credit a transfer that nobody declared", FINANCE)
-    .input(undeclaredTopUpSchema)
+    .input(statementLineSchema.extend({ reference: text(40) }))
     .output(transactionSchema),
 
   money: route("GET", "/staff/buyers/{buyerId}/money", "A buyer's deposit and commitments")
     .input(z.object({ buyerId: id }))
-    .output(moneySchema.extend({ reference: z.string(), pauseReason: z.string().nullable() })),
+    .output(buyerMoneySchema),
   adjust: route("POST", "/staff/buyers/{buyerId}/adjustments", "Correct a deposit", FINANCE)
     .input(
       reasonSchema.extend({
@@ -100,18 +118,11 @@ export const walletStaffContract = {
   ),
 
   invoices: route("GET", "/staff/invoices", "Invoices; unpaid ones soonest due first")
-    .input(
-      pageQuery.extend({
-        status: z.enum([...INVOICE_STATUSES, "unpaid"]).optional(),
-        buyerId: id.optional(),
-        carId: id.optional(),
-        number: search,
-      }),
-    )
+    .input(pageQuery.extend(invoiceFilterSchema.shape))
     .output(pageOf(staffInvoiceSchema)),
-  invoice: route("GET", "/staff/invoices/{id}", "An invoice with its payments")
+  invoice: route("GET", "/staff/invoices/{id}", "One invoice")
     .input(z.object({ id }))
-    .output(invoiceDetailSchema.extend(staffInvoiceSchema.shape)),
+    .output(staffInvoiceSchema.extend({ pdfUrl: invoiceDetailSchema.shape.pdfUrl })),
   recordInvoice: route("POST", "/staff/invoices", "Bill later costs for a car")
     .input(z.object({ carId: id, items: z.array(chargeLineSchema).min(1).max(MAX_INVOICE_LINES) }))
     .output(invoiceSchema),

@@ -1,1 +1,1 @@
-export { MoreScreen as default } from "@/features/account/more-screen";
+export { WalletScreen as default } from "@/features/wallet/wallet-screen";

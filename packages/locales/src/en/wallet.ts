@@ -61,7 +61,6 @@ export default {
     stepAmount: "1. Choose the amount",
     stepSend: "2. Send it from your bank",
     stepReceipt: "3. Add the receipt",
-    receipt: "Receipt photo",
     receiptHint: "Optional, but it helps us find your transfer sooner.",
     submit: "I have sent the money",
     sent: "Thank you. We will tell you when the money arrives.",

@@ -1,5 +1,5 @@
 import type { Invoice, InvoiceDetail } from "@car-auction/contract/money";
-import type { StaffInvoice } from "@car-auction/contract/wallet-staff";
+import type { InvoiceFilter, StaffInvoice } from "@car-auction/contract/wallet-staff";
 import { localeOf } from "@car-auction/locales/all";
 import { type InvoiceStatus, statusAt } from "@car-auction/rules/invoice";
 import type { Language } from "@car-auction/rules/vocabulary";
@@ -24,6 +24,10 @@ export function toInvoice(ctx: Context, row: InvoiceRow, language: Language): In
   };
 }
 
+export function pdfUrlOf(ctx: Context, invoiceId: string): string {
+  return signUrl(ctx, `/api/invoices/${invoiceId}/pdf`);
+}
+
 export async function toInvoiceDetail(
   ctx: Context,
   row: InvoiceRow,
@@ -32,17 +36,8 @@ export async function toInvoiceDetail(
   return {
     ...toInvoice(ctx, row, language),
     payments: (await listTransactions(ctx, eq(transactions.invoiceId, row.id))).items,
-    pdfUrl: signUrl(ctx, `/api/invoices/${row.id}/pdf`),
+    pdfUrl: pdfUrlOf(ctx, row.id),
   };
-}
-
-interface InvoiceFilter {
-  page: number;
-  buyerId?: string;
-  carId?: string;
-  status?: InvoiceStatus | "unpaid";
-  /** `INV-1001`, or just its digits. */
-  number?: string;
 }
 
 function statusIs(status: InvoiceStatus | "unpaid", now: Date): SQL | undefined {
@@ -64,7 +59,7 @@ function orderFor({ buyerId, carId, status }: InvoiceFilter): SQL[] {
 /** Unpaid invoices, soonest due first, then the others, newest first. */
 export async function listInvoices(
   ctx: Context,
-  filter: InvoiceFilter,
+  filter: InvoiceFilter & { page: number },
   language: Language,
 ): Promise<{ items: StaffInvoice[]; hasMore: boolean }> {
   const { buyerId, carId, status, number } = filter;

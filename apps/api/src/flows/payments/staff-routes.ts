@@ -2,7 +2,7 @@ import { and, eq, or } from "drizzle-orm";
 import { signedIn } from "../../features/account/guard";
 import { getUser } from "../../features/account/service";
 import { findOwnerOfReference, readReference } from "../../features/wallet/deposits";
-import { listInvoices, toInvoiceDetail } from "../../features/wallet/invoice-list";
+import { listInvoices, pdfUrlOf, toInvoice } from "../../features/wallet/invoice-list";
 import { getInvoice } from "../../features/wallet/invoices";
 import { transactions } from "../../features/wallet/tables";
 import { listTransactions } from "../../features/wallet/transaction-list";
@@ -18,11 +18,12 @@ const routes = signedIn.staff.wallet;
 
 export const walletStaffRoutes = {
   transactions: routes.transactions.handler(({ context: { ctx }, input }) => {
-    const { status, type, buyerId, reference, page } = input;
+    const { status, type, buyerId, invoiceId, reference, page } = input;
     const where = and(
       status && eq(transactions.status, status),
       type && eq(transactions.type, type),
       buyerId ? eq(transactions.userId, buyerId) : undefined,
+      invoiceId ? eq(transactions.invoiceId, invoiceId) : undefined,
       reference
         ? or(eq(transactions.reference, reference), eq(transactions.bankReference, reference))
         : undefined,
@@ -79,7 +80,8 @@ export const walletStaffRoutes = {
   invoice: routes.invoice.handler(async ({ context: { ctx, user }, input }) => {
     const invoice = await getInvoice(ctx, input.id);
     return {
-      ...(await toInvoiceDetail(ctx, invoice, user.language)),
+      ...toInvoice(ctx, invoice, user.language),
+      pdfUrl: pdfUrlOf(ctx, invoice.id),
       buyer: await getUser(ctx, invoice.userId),
       forPurchase: invoice.winPrice !== null,
     };

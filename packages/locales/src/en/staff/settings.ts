@@ -1,5 +1,4 @@
 export default {
-  title: "Settings",
   bank: "Bank details",
   bankHint: "Buyers see them on Top up and on every unpaid invoice.",
   bankMissing: "Buyers cannot pay until you enter these.",
@@ -25,4 +24,5 @@ export default {
     HOLIDAY_IN_PAST: "This date has passed.",
     TOO_MANY_HOLIDAYS: "At most {{limit, integer}} coming holidays can be kept.",
   },
+  financeOnly: "Changing these needs the finance role.",
 };

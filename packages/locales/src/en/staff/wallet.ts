@@ -1,13 +1,6 @@
 export default {
-  payments: "Payments",
-  invoices: "Invoices",
-  buyer: "Buyer",
-  date: "Date",
   kind: "Kind",
-  amount: "Amount",
-  status: "Status",
   details: "Details",
-  actionsColumn: "Actions",
   reason: "Reason (the buyer sees it)",
   financeOnly: "Moving money needs the finance role.",
   search: "Personal reference, invoice number or bank reference",
@@ -61,6 +54,7 @@ export default {
     chargeUncovers: "It leaves {{amount, usd}} of live bids without cover.",
     cancel: "Cancel the invoice",
     cancelHint: "Whatever was paid on it goes to the buyer's deposit.",
+    none: "No invoices here",
   },
   actions: {
     confirmed: {
@@ -95,4 +89,6 @@ export default {
       "Bank reference {{bankReference}} is already used. Search Payments for it to see where.",
     REFERENCE_UNKNOWN: "No buyer has this personal reference. Check it for a typo.",
   },
+  noPayments: "No payments here",
+  uncoveredHint: "These buyers' live bids are above ten times their deposit.",
 };

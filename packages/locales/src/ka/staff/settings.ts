@@ -2,7 +2,6 @@ import type en from "../../en/staff/settings";
 import type { Translation } from "../../shape";
 
 export default {
-  title: "პარამეტრები",
   bank: "საბანკო რეკვიზიტები",
   bankHint: "მყიდველები მათ შევსებისას და ყველა გადაუხდელ ინვოისზე ხედავენ.",
   bankMissing: "სანამ არ შეავსებთ, მყიდველები ვერ გადაიხდიან.",
@@ -27,4 +26,5 @@ export default {
     HOLIDAY_IN_PAST: "ეს თარიღი უკვე გასულია.",
     TOO_MANY_HOLIDAYS: "შესაძლებელია მაქსიმუმ {{limit, integer}} მომავალი უქმე დღის შენახვა.",
   },
+  financeOnly: "მათ შესაცვლელად ფინანსების როლია საჭირო.",
 } satisfies Translation<typeof en>;

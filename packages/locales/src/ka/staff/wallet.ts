@@ -2,15 +2,8 @@ import type en from "../../en/staff/wallet";
 import type { Translation } from "../../shape";
 
 export default {
-  payments: "გადახდები",
-  invoices: "ინვოისები",
-  buyer: "მყიდველი",
-  date: "თარიღი",
   kind: "სახე",
-  amount: "თანხა",
-  status: "სტატუსი",
   details: "დეტალები",
-  actionsColumn: "მოქმედებები",
   reason: "მიზეზი (მყიდველი დაინახავს)",
   financeOnly: "თანხის მოძრაობას ფინანსების როლი სჭირდება.",
   search: "პირადი კოდი, ინვოისის ნომერი ან ბანკის რეფერენსი",
@@ -64,6 +57,7 @@ export default {
     chargeUncovers: "აქტიური ბიდების {{amount, usd}} დაუფარავი დარჩება.",
     cancel: "ინვოისის გაუქმება",
     cancelHint: "მასზე გადახდილი თანხა მყიდველის დეპოზიტზე ჩაირიცხება.",
+    none: "აქ ინვოისები არ არის",
   },
   actions: {
     confirmed: {
@@ -98,4 +92,6 @@ export default {
     REFERENCE_UNKNOWN:
       "ასეთი პირადი კოდი არც ერთ მყიდველს არ აქვს. შეამოწმეთ, სწორად არის თუ არა აკრეფილი.",
   },
+  noPayments: "აქ გადახდები არ არის",
+  uncoveredHint: "ამ მყიდველების აქტიური ბიდები დეპოზიტის ათმაგ ოდენობას აღემატება.",
 } satisfies Translation<typeof en>;

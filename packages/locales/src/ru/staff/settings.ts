@@ -2,7 +2,6 @@ import type en from "../../en/staff/settings";
 import type { Translation } from "../../shape";
 
 export default {
-  title: "Настройки",
   bank: "Банковские реквизиты",
   bankHint: "Покупатели видят их при пополнении и в каждом неоплаченном инвойсе.",
   bankMissing: "Пока вы их не заполните, покупатели не смогут платить.",
@@ -28,4 +27,5 @@ export default {
     HOLIDAY_IN_PAST: "Эта дата уже прошла.",
     TOO_MANY_HOLIDAYS: "Можно хранить не больше {{limit, integer}} предстоящих праздников.",
   },
+  financeOnly: "Чтобы изменить их, нужна роль «Финансы».",
 } satisfies Translation<typeof en>;

@@ -2,15 +2,8 @@ import type en from "../../en/staff/wallet";
 import type { Translation } from "../../shape";
 
 export default {
-  payments: "Платежи",
-  invoices: "Инвойсы",
-  buyer: "Покупатель",
-  date: "Дата",
   kind: "Вид",
-  amount: "Сумма",
-  status: "Статус",
   details: "Подробности",
-  actionsColumn: "Действия",
   reason: "Причина (её увидит покупатель)",
   financeOnly: "Для операций с деньгами нужна роль «Финансы».",
   search: "Личный код, номер инвойса или референс банка",
@@ -65,6 +58,7 @@ export default {
     chargeUncovers: "Активные ставки на {{amount, usd}} останутся без обеспечения.",
     cancel: "Аннулировать инвойс",
     cancelHint: "Всё, что по нему оплачено, пойдёт на депозит покупателя.",
+    none: "Здесь нет инвойсов",
   },
   actions: {
     confirmed: {
@@ -99,4 +93,6 @@ export default {
       "Референс {{bankReference}} уже использован. Найдите его в разделе «Платежи».",
     REFERENCE_UNKNOWN: "Покупателя с таким личным кодом нет. Проверьте, нет ли опечатки.",
   },
+  noPayments: "Здесь нет платежей",
+  uncoveredHint: "Активные ставки этих покупателей превышают депозит более чем в десять раз.",
 } satisfies Translation<typeof en>;

@@ -1,0 +1,1 @@
+export { PaymentsPage as default } from "@/features/wallet/payments-page";

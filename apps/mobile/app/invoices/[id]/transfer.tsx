@@ -1,0 +1,1 @@
+export { BankPaymentScreen as default } from "@/features/wallet/bank-payment-screen";
