@@ -71,7 +71,7 @@ test("paying from the deposit warns of uncovered bids, and is never queued offli
   await buyer.api.bids.place({ lotId: (await addLot(server.ctx)).id, maxAmount: 5000 });
   await addInvoice(server.ctx, buyer.id, 3000);
   const page = await openApp(buyer, "/wallet");
-  await page.getByRole("link", { name: /To pay, \$3,500/ }).click();
+  await page.getByRole("link", { name: /To pay, .* \$3,500/ }).click();
   await press(page, "Pay from deposit");
   await expect(shown(page, /leaves \$4,000 of your live bids .* at least \$400/)).toBeVisible();
 

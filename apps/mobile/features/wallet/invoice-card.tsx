@@ -24,7 +24,7 @@ function LoadedCard({ invoice }: { invoice: Invoice }): ReactNode {
   return (
     <Tappable
       href={`/invoices/${invoice.id}`}
-      label={[title, invoice.carName, status, amount, date].join(", ")}
+      label={[title, status, invoice.carName, amount, date].join(", ")}
     >
       <Card className="flex-row items-center gap-2">
         <View className="flex-1 gap-1">
