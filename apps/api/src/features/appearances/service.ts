@@ -17,7 +17,7 @@ export function recordAppearances(ctx: Context, lots: AppearingLot[]): Promise<v
   const rows = new Map<string, AppearanceRow>();
   for (const lot of lots) {
     const { id, vin, listedAt } = lot;
-    if (vin) rows.set(`${vin} ${id} ${listedAt.getTime()}`, { ...lot, vin, lotId: id });
+    if (vin) rows.set(`${vin} ${id} ${listedAt.getTime()}`, { lotId: id, ...lot, vin });
   }
   return upsertRows(ctx, appearances, ["vin", "lotId", "listedAt"], [...rows.values()]);
 }

@@ -16,29 +16,6 @@ export interface FileMoment {
 
 const MAX_VIN_TYPOS = 2;
 
-const UNSTATED = {
-  vin: null,
-  modelGroup: null,
-  trim: null,
-  odometer: null,
-  odometerBrand: "unknown",
-  damage: "unknown",
-  secondaryDamage: null,
-  titleType: "other",
-  titleFlags: [],
-  city: null,
-  saleTerms: null,
-  engineCc: null,
-  fuel: null,
-  drive: null,
-  transmission: null,
-  color: null,
-  runCondition: "unstated",
-  hasKeys: null,
-  photoSource: null,
-  photoCount: 1,
-} satisfies Partial<LotRow>;
-
 const isOpen = ({ status }: LotRow): boolean => status === "listed" || status === "unlisted";
 const sameMoment = (a: Date | null, b: Date | null): boolean => a?.getTime() === b?.getTime();
 const dateOrNull = (moment: string | null | undefined): Date | null =>
@@ -60,12 +37,37 @@ export function newLot(
   { lotNumber, listing }: StagedLot,
   { source, asOf, now }: FileMoment,
 ): LotRow {
-  return {
-    ...UNSTATED,
-    ...listing.facts,
+  const { year, make, model, usState, vehicleType, vehicleTypeGuessed } = listing.facts;
+  const unstated: LotRow = {
     id: lotIdOf(source, lotNumber),
     source,
     lotNumber,
+    year,
+    make,
+    model,
+    usState,
+    vehicleType,
+    vehicleTypeGuessed,
+    vin: null,
+    modelGroup: null,
+    trim: null,
+    odometer: null,
+    odometerBrand: "unknown",
+    damage: "unknown",
+    secondaryDamage: null,
+    titleType: "other",
+    titleFlags: [],
+    city: null,
+    saleTerms: null,
+    engineCc: null,
+    fuel: null,
+    drive: null,
+    transmission: null,
+    color: null,
+    runCondition: "unstated",
+    hasKeys: null,
+    photoSource: null,
+    photoCount: 1,
     saleAt: dateOrNull(listing.saleAt),
     currentBid: listing.currentBid ?? 0,
     priceAt: asOf,
@@ -74,6 +76,8 @@ export function newLot(
     listedAt: now,
     cachedAt: now,
   };
+  // Spreading two objects this wide takes V8's slow path, which costs seconds over a whole file.
+  return Object.assign(unstated, listing.facts);
 }
 
 /** The auction has given this lot's number to another car. A VIN with a typo mended is the same. */

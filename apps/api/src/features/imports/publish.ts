@@ -14,7 +14,7 @@ import { unlistLots, writeLots } from "./write-lots";
 export const LEASE = 30 * SECOND;
 
 // The embedded database has one connection, so a bid waits for the batch that is being written.
-const BATCH_MILLIS = 60;
+const BATCH_MILLIS = 75;
 const SMALLEST_BATCH = 100;
 const LARGEST_BATCH = 1000;
 const FINGERPRINTS_PER_READ = 10_000;

@@ -2,7 +2,7 @@ import { lotIdOf, lotName } from "@car-auction/rules/lot";
 import type { Source } from "@car-auction/rules/vocabulary";
 import { and, type Column, eq, type SQL, sql } from "drizzle-orm";
 import type { Tx } from "../../platform/context";
-import { upsertRows } from "../../platform/database/bulk";
+import { insertRows, upsertRows } from "../../platform/database/bulk";
 import { bids } from "../bids/tables";
 import { announceLots, type LotChange, reactToLotChanges } from "../lots/service";
 import { type LotRow, lots } from "../lots/tables";
@@ -37,7 +37,17 @@ function lockLots(tx: Tx, source: Source, lotNumbers: string[]): Promise<LotRow[
 async function saveChanges(tx: Tx, changes: LotChange[]): Promise<void> {
   if (changes.length === 0) return;
   const rows = changes.map(({ after }) => after);
-  await upsertRows(tx, lots, ["id"], rows);
+  await insertRows(
+    tx,
+    lots,
+    rows.filter((_, at) => !changes[at]?.before),
+  );
+  await upsertRows(
+    tx,
+    lots,
+    ["id"],
+    rows.filter((_, at) => changes[at]?.before),
+  );
   announceLots(
     tx,
     rows.map(({ id }) => id),
@@ -108,7 +118,8 @@ export async function writeLots(
       if (after !== before) changes.push({ before, after });
     }
   }
-  await upsertRows(tx, listings, ["source", "lotNumber"], filed);
+  if (earlier.length === 0) await insertRows(tx, listings, filed);
+  else await upsertRows(tx, listings, ["source", "lotNumber"], filed);
   await saveChanges(tx, changes);
   const added = changes.filter(({ before }) => !before).length;
   return { added, updated: changes.length - added, skipped };

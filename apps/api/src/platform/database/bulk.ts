@@ -1,32 +1,63 @@
-import { getTableColumns, getTableName } from "drizzle-orm";
+import { type Column, getTableColumns, getTableName } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgTable } from "drizzle-orm/pg-core";
 import type { Context } from "../context";
 
-/**
- * Inserts whole rows, replacing those with the same key. It sends one array a column, which is
- * several times quicker to build and to plan than the ORM's parameter for every cell.
- */
-export async function upsertRows<Table extends PgTable>(
+const quote = (field: string): string => `"${toSnakeCase(field)}"`;
+
+function driverValues(rows: object[], field: string, column: Column): unknown[] {
+  let last: unknown = null;
+  let lastMapped: unknown = null;
+  return rows.map((row) => {
+    const value = (row as Record<string, unknown>)[field] ?? null;
+    // A batch shares its timestamps, which are slow to write out.
+    if (value !== last) lastMapped = value === null ? null : column.mapToDriverValue(value);
+    last = value;
+    return lastMapped;
+  });
+}
+
+/** One array a column is far quicker to build and to plan than the ORM's parameter for every cell. */
+async function insertColumns(
+  ctx: Context,
+  table: PgTable,
+  rows: object[],
+  onConflict: string,
+): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = Object.entries(getTableColumns(table));
+  await ctx.connection.query(
+    `INSERT INTO "${getTableName(table)}" (${columns.map(([field]) => quote(field))})
+     SELECT ${columns.map(([, column], at) => `unnest($${at + 1}::text[])::${column.getSQLType()}`)}
+     ${onConflict}`,
+    columns.map(([field, column]) => driverValues(rows, field, column)),
+  );
+}
+
+/** Inserts many whole rows that are known to be new. */
+export function insertRows<Table extends PgTable>(
+  ctx: Context,
+  table: Table,
+  rows: Table["$inferSelect"][],
+): Promise<void> {
+  return insertColumns(ctx, table, rows, "");
+}
+
+/** Inserts many whole rows, replacing those with the same key. */
+export function upsertRows<Table extends PgTable>(
   ctx: Context,
   table: Table,
   key: (keyof Table["$inferSelect"] & string)[],
   rows: Table["$inferSelect"][],
 ): Promise<void> {
-  if (rows.length === 0) return;
-  const quote = (field: string): string => `"${toSnakeCase(field)}"`;
-  const columns = Object.entries(getTableColumns(table));
-  const names = columns.map(([field]) => quote(field));
-  const replaced = names.filter((name) => !key.map(quote).includes(name));
-  await ctx.connection.query(
-    `INSERT INTO "${getTableName(table)}" (${names})
-     SELECT ${columns.map(([, column], at) => `unnest($${at + 1}::text[])::${column.getSQLType()}`)}
-     ON CONFLICT (${key.map(quote)}) DO UPDATE SET ${replaced.map((name) => `${name} = excluded.${name}`)}`,
-    columns.map(([field, column]) =>
-      rows.map((row) => {
-        const value = (row as Record<string, unknown>)[field] ?? null;
-        return value === null ? null : column.mapToDriverValue(value);
-      }),
-    ),
+  const replaced = Object.keys(getTableColumns(table))
+    .filter((field) => !key.includes(field))
+    .map(quote);
+  const assignments = replaced.map((name) => `${name} = excluded.${name}`);
+  return insertColumns(
+    ctx,
+    table,
+    rows,
+    `ON CONFLICT (${key.map(quote)}) DO UPDATE SET ${assignments}`,
   );
 }

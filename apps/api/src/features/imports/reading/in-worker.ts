@@ -9,7 +9,8 @@ import type { StageOrder, StageReport } from "./stage";
 
 /** After a larger file the worker ends, which gives its memory back. */
 const SMALL_FILE_BYTES = 256 * 1024;
-const WORKER_HEAP_MB = 1024;
+// Reading makes much short-lived garbage, which a roomy young generation collects cheaply.
+const WORKER_LIMITS = { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 96 };
 
 interface Stager {
   idleWorker: Worker | null;
@@ -28,7 +29,7 @@ async function runWorker(ctx: Context, order: StageOrder): Promise<StageReport> 
   const worker =
     stager.idleWorker ??
     startWorker("stage", import.meta.url, {
-      resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
+      resourceLimits: WORKER_LIMITS,
     });
   stager.idleWorker = null;
   try {
