@@ -193,7 +193,6 @@ export const searchStaffContract = {};
 
 export const searchErrors = {
   BAD_CURSOR: 400,
-  BAD_TIME_ZONE: 400,
   SEARCH_IS_EMPTY: 400,
   TOO_MANY_SAVED_SEARCHES: 409,
 } as const;

@@ -1,7 +1,6 @@
 export default {
   errors: {
     BAD_CURSOR: "This page of results is no longer available. Search again.",
-    BAD_TIME_ZONE: "This time zone is not known. Check the zone in your device's settings.",
     SEARCH_IS_EMPTY: "Type something or choose a filter before you save a search.",
     TOO_MANY_SAVED_SEARCHES: "You can keep {{limit, integer}} saved searches. Delete one first.",
   },

@@ -4,7 +4,6 @@ import type { Translation } from "../shape";
 export default {
   errors: {
     BAD_CURSOR: "Эта страница результатов больше недоступна. Повторите поиск.",
-    BAD_TIME_ZONE: "Часовой пояс не распознан. Проверьте его в настройках устройства.",
     SEARCH_IS_EMPTY: "Чтобы сохранить поиск, введите запрос или выберите фильтр.",
     TOO_MANY_SAVED_SEARCHES:
       "Можно хранить не больше {{limit, integer}} поисков. Сначала удалите один.",

@@ -1,6 +1,6 @@
 import type { LotFilters } from "@car-auction/contract/search";
 import { toMillis } from "@car-auction/rules/time";
-import { TZDate } from "@date-fns/tz";
+import { TZDate, tzOffset } from "@date-fns/tz";
 import { refusal } from "../../platform/errors";
 
 const DEFAULT_ZONE = "Asia/Tbilisi";
@@ -8,11 +8,9 @@ const CALENDAR_DAY = /^(\d{4})-(\d\d)-(\d\d)$/;
 
 /** Throws a refusal unless the zone has an IANA name. */
 export function requireTimeZone(timeZone = DEFAULT_ZONE): string {
-  try {
-    return new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
-  } catch {
-    throw refusal("BAD_TIME_ZONE");
-  }
+  if (Number.isNaN(tzOffset(timeZone, new Date(0))))
+    throw refusal("UNKNOWN_TIME_ZONE", { timeZone });
+  return timeZone;
 }
 
 function boundOf(given: string, zone: string, edge: "start" | "end"): number {
@@ -25,7 +23,7 @@ function boundOf(given: string, zone: string, edge: "start" | "end"): number {
 /** The first and last millisecond of a sale date range, whose days are the buyer's own. */
 export function saleWindow({ saleFrom, saleTo, timeZone }: LotFilters): [number?, number?] {
   if (!saleFrom && !saleTo) return [];
-  const zone = timeZone && timeZone !== DEFAULT_ZONE ? requireTimeZone(timeZone) : DEFAULT_ZONE;
+  const zone = requireTimeZone(timeZone);
   return [
     saleFrom ? boundOf(saleFrom, zone, "start") : undefined,
     saleTo ? boundOf(saleTo, zone, "end") : undefined,

@@ -66,8 +66,7 @@ describe("GET /lots", () => {
     ["page=0", "INVALID_INPUT", "page"],
     [`query=${"x".repeat(201)}`, "INVALID_INPUT", "query"],
     ["cursor=nonsense", "BAD_CURSOR", undefined],
-    ["saleFrom=2027-03-02&timeZone=Mars/Olympus", "BAD_TIME_ZONE", undefined],
-  ])("refuses %s", async (params, code, path) => {
+  ])("refuses bad input %#", async (params, code, path) => {
     const response = await get(params);
     expect(response.status).toBe(400);
     expect(await response.json()).toMatchObject({ code, data: path ? { issues: [{ path }] } : {} });
@@ -85,6 +84,9 @@ describe("GET /lots", () => {
     expect(await on("2027-03-15", "America/New_York")).toEqual([next.id]);
     expect(await on("2027-03-14")).toEqual([]);
     expect(await on("2027-03-15")).toEqual([late.id, next.id]);
+    await expect(
+      buyer.api.search.lots({ saleFrom: "2027-03-02", timeZone: "Mars/Olympus" }),
+    ).rejects.toMatchObject({ code: "UNKNOWN_TIME_ZONE" });
   });
 
   test("hides a lot once its sale has passed, unless asked for by VIN or lot number", async () => {
