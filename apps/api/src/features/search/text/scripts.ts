@@ -25,8 +25,10 @@ function stemsOf(word: string): string[] {
 
 /** The word in Latin letters, by sound. */
 export function transliterations(word: string): string[] {
-  return stemsOf(word).map((stem) =>
-    stem.replace(FOREIGN, (letter) => READINGS.get(letter)?.[0] ?? letter),
+  // ц is the c of Civic, and the ts of Mitsubishi.
+  const spellings = new Set(stemsOf(word).flatMap((stem) => [stem, stem.replace(/[цც]/g, "ts")]));
+  return [...spellings].map((spelling) =>
+    spelling.replace(FOREIGN, (letter) => READINGS.get(letter)?.[0] ?? letter),
   );
 }
 
