@@ -1,1 +1,1 @@
-export { MoreScreen as default } from "@/features/account/more-screen";
+export { AuctionsScreen as default } from "@/features/search/auctions-screen";

@@ -1,0 +1,82 @@
+import { useLocale } from "@car-auction/client";
+import type { Understood } from "@car-auction/contract/search";
+import { SORTS } from "@car-auction/rules/search";
+import { Badge, Button, IconButton, Segments, Sheet, Text } from "@car-auction/ui";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import type { SearchControl } from "./address";
+import { usePreferences } from "./preferences";
+import { SaveSearchButton } from "./save-search";
+import { understoodText } from "./wording";
+
+export function UnderstoodLine({ understood }: { understood: Understood[] }): ReactNode {
+  const locale = useLocale();
+  if (understood.length === 0) return null;
+  const badges = new Map(understood.map((part) => [understoodText(locale, part), part.kind]));
+  return (
+    <View
+      role="group"
+      aria-label={locale.t("search.understood")}
+      className="flex-row flex-wrap items-center gap-1.5 px-1 py-1"
+    >
+      <Text variant="muted">{locale.t("search.understood")}</Text>
+      {[...badges].map(([text, kind]) => (
+        <Badge key={text} text={text} tone={kind === "unknown" ? "warning" : "info"} />
+      ))}
+    </View>
+  );
+}
+
+function SortButton({ search, onChange }: SearchControl): ReactNode {
+  const { t } = useLocale();
+  const [open, setOpen] = useState(false);
+  const { sort = "saleAt" } = search;
+  const name = t(`search.sort.${sort}`);
+  return (
+    <>
+      <Button
+        small
+        variant="plain"
+        className="shrink gap-1 px-1"
+        icon="swap-vertical-outline"
+        text={name}
+        label={`${t("search.sort.title")}: ${name}`}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet open={open} title={t("search.sort.title")} onClose={() => setOpen(false)}>
+        <Segments
+          label={t("search.sort.title")}
+          options={SORTS.map((value) => ({ value, label: t(`search.sort.${value}`) }))}
+          value={sort}
+          onChange={(chosen) => {
+            setOpen(false);
+            onChange({ ...search, sort: chosen === "saleAt" ? undefined : chosen });
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+export function ResultsBar({ total, ...control }: SearchControl & { total?: number }): ReactNode {
+  const { t } = useLocale();
+  const asCards = usePreferences(({ layout }) => layout === "cards");
+  const choose = usePreferences((preferences) => preferences.choose);
+  return (
+    <View className="flex-row flex-wrap items-center justify-between pl-1">
+      <Text variant="strong" aria-live="polite" className="pr-2">
+        {total === undefined ? "" : t("search.lots", { count: total })}
+      </Text>
+      <View className="max-w-full flex-row items-center">
+        <SortButton {...control} />
+        <SaveSearchButton search={control.search} />
+        <IconButton
+          variant="plain"
+          icon={asCards ? "list-outline" : "albums-outline"}
+          label={t(asCards ? "search.asRows" : "search.asCards")}
+          onPress={() => choose({ layout: asCards ? "rows" : "cards" })}
+        />
+      </View>
+    </View>
+  );
+}
