@@ -127,6 +127,14 @@ describe("ordering", () => {
     ]);
   });
 
+  test("a maker code that several makes share is narrowed to the listed make", async () => {
+    const { api } = await server.buyer();
+    const vin = "KNDJ23AU0L7000001";
+    expect((await api.reports.preview({ vin })).vinFacts.makes).toEqual(["Hyundai", "Kia"]);
+    await addListings(server.ctx, { vin, make: "Kia" });
+    expect((await api.reports.preview({ vin })).vinFacts.makes).toEqual(["Kia"]);
+  });
+
   test("a bad VIN is refused with its cause", async () => {
     const { api } = await server.buyer();
     await expect(api.reports.order({ vin: "4T1B11HK" })).rejects.toMatchObject({

@@ -84,7 +84,10 @@ export function assess(
 ): Assessment {
   const now = ctx.clock.now();
   const latest = listed.at(-1);
-  const vinFacts = decodeVin(vin, now.getUTCFullYear(), latest?.year);
+  const decoded = decodeVin(vin, now.getUTCFullYear(), latest?.year);
+  // Up to six makes share one maker code; the listing says which of them this is.
+  const makes = latest && decoded.makes.includes(latest.make) ? [latest.make] : decoded.makes;
+  const vinFacts = { ...decoded, makes };
   const findings = findingsOf({ vin, listings: listed, provider: provider?.facts ?? null, now });
   const [worst] = findings;
   return {
