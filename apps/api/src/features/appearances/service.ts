@@ -1,10 +1,8 @@
-import { and, desc, eq, or } from "drizzle-orm";
+import { and, eq, or } from "drizzle-orm";
 import type { Context } from "../../platform/context";
 import { upsertRows } from "../../platform/database/bulk";
 import { type LotChange, onLotChanges } from "../lots/service";
 import { type AppearanceRow, appearances } from "./tables";
-
-const MAX_PER_VIN = 100;
 
 /** A lot's row has all of this. */
 export type AppearingLot = Omit<AppearanceRow, "lotId" | "vin"> & {
@@ -42,16 +40,4 @@ export function keepAppearancesCurrent(ctx: Context): void {
       changes.map(({ after }) => after),
     );
   });
-}
-
-/** Oldest first, by sale date where there is one. */
-export async function listAppearances(ctx: Context, vin: string): Promise<AppearanceRow[]> {
-  const rows = await ctx.db
-    .select()
-    .from(appearances)
-    .where(eq(appearances.vin, vin))
-    .orderBy(desc(appearances.listedAt))
-    .limit(MAX_PER_VIN);
-  const timeOf = ({ saleAt, listedAt }: AppearanceRow): number => (saleAt ?? listedAt).getTime();
-  return rows.sort((a, b) => timeOf(a) - timeOf(b));
 }

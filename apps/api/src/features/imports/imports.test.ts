@@ -3,12 +3,13 @@ import { readdir } from "node:fs/promises";
 import { createServer, request, type ServerResponse } from "node:http";
 import { join } from "node:path";
 import { after, DAY, MINUTE } from "@car-auction/rules/time";
+import { eq } from "drizzle-orm";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { inTransaction } from "../../platform/database/transaction";
 import { fundedBuyer, winLot } from "../../testing/bids";
 import { BID, copartCsv, copartDay, SALE_DATE, uploadLots } from "../../testing/lot-files";
 import { startTestServer, type TestServer, type TestUser } from "../../testing/server";
-import { listAppearances } from "../appearances/service";
+import { appearances } from "../appearances/tables";
 import { changeLot, getLot, lockLot, reactToLotChanges } from "../lots/service";
 import { countImportsWaiting, onImportFinished } from "./service";
 
@@ -36,6 +37,12 @@ afterAll(async () => {
 
 const upload = (contents, fields?) => uploadLots(server.url, staff.headers, contents, fields);
 const lot = (lotNumber, source = "A") => getLot(server.ctx, `${source}-${lotNumber}`);
+const appearancesOf = (vin) =>
+  server.ctx.db
+    .select()
+    .from(appearances)
+    .where(eq(appearances.vin, vin))
+    .orderBy(appearances.listedAt);
 const inDays = (days) => copartDay(after(server.clock.now(), days * DAY));
 const vinOf = (lotNumber) => `2HKRW2H50LH${String(lotNumber).padStart(6, "0")}`;
 
@@ -166,7 +173,7 @@ describe("what the desk did survives a later file", () => {
 
       await skipDays(4);
       await file(lotNumber, { [SALE_DATE]: inDays(3), [BID]: "0.0" });
-      expect(await listAppearances(server.ctx, vinOf(lotNumber))).toMatchObject([
+      expect(await appearancesOf(vinOf(lotNumber))).toMatchObject([
         { status, currentBid: 4000 },
         { status: "listed", currentBid: 0 },
       ]);
@@ -191,7 +198,7 @@ test("a reused lot number starts afresh, unless the earlier car has bids", async
 
   expect(await file(31, otherCar)).toMatchObject({ updated: 1 });
   expect(await lot(31)).toMatchObject({ model: "F-150", trim: null });
-  expect(await listAppearances(server.ctx, vinOf(31))).toMatchObject([{ model: "CR-V" }]);
+  expect(await appearancesOf(vinOf(31))).toMatchObject([{ model: "CR-V" }]);
   expect(await file(32, otherCar)).toMatchObject({
     unchanged: 0,
     skipped: [{ line: 2, code: "numberTaken" }],
@@ -202,8 +209,8 @@ test("a reused lot number starts afresh, unless the earlier car has bids", async
 test("a corrected VIN takes its appearance along", async () => {
   await file(35, { VIN: vinOf(36) });
   await file(35);
-  expect(await listAppearances(server.ctx, vinOf(36))).toEqual([]);
-  expect(await listAppearances(server.ctx, vinOf(35))).toHaveLength(1);
+  expect(await appearancesOf(vinOf(36))).toEqual([]);
+  expect(await appearancesOf(vinOf(35))).toHaveLength(1);
 });
 
 const iaaCsv = (lotNumbers, extra = "") =>

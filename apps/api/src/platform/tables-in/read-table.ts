@@ -70,7 +70,8 @@ export async function* readTable<Field extends string>(
     if (repeatsHeader || !row.cells.some((cell) => cell.trim())) continue;
 
     const cells = { ...blank };
-    for (const [field, position] of columns) cells[field] = row.cells[position]?.trim() ?? "";
+    for (const [field, position] of columns)
+      cells[field] = row.cells[position]?.normalize("NFKC").trim() ?? "";
     hasRows = true;
     yield { line: row.line, cells, isMalformed: row.isMalformed ?? false };
   }

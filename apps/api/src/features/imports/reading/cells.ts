@@ -33,7 +33,7 @@ export function tidyText(text: string): string {
 /** `30375.0`, `30,375` or `$1 500,50`, without its fraction. Null if unreadable or ambiguous. */
 export function readWhole(text: string): number | null {
   if (/^\d{1,7}(?:\.0)?$/.test(text)) return Number(text);
-  const reading = readAmount(text.replace(/(?<=\d)[.,]\d{1,2}(?=\D*$)/, ""));
+  const reading = readAmount(text.replace(/(?<=\d[.,])\d{1,2}(?=\D*$)/, "00"));
   return "amount" in reading ? reading.amount : null;
 }
 

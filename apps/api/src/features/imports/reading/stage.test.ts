@@ -203,6 +203,15 @@ describe("Copart's file", () => {
       "grouped digits",
       Papa.unparse(respelt("Lot number", (lot) => Number(lot).toLocaleString("en"))),
     ],
+    [
+      "points for thousands",
+      Papa.unparse(
+        respelt("Odometer", (miles) =>
+          Number(miles).toLocaleString("de", { minimumFractionDigits: 1 }),
+        ),
+      ),
+    ],
+    ["full-width digits", copartCsv(ROWS).replaceAll("2020", "２０２０")],
     ["ISO dates", dated("$1-$2-$3")],
     ["Georgian dates", dated("$3.$2.$1")],
     ["US dates", dated("$2/$3/$1")],
