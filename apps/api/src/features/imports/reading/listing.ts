@@ -92,7 +92,9 @@ function toHttps(address: string): string[] {
 }
 
 function readPhotos({ thumbnail, photos }: LotCells): PhotoSource | null {
-  const given = photos.split(/[\s|;"[\]]+|,(?=\s|https?:)/).flatMap(toHttps);
+  const given = /[\s|;",]/.test(photos)
+    ? photos.split(/[\s|;"[\]]+|,(?=\s|https?:)/).flatMap(toHttps)
+    : toHttps(photos);
   const listUrl = given.find((url) => url.includes("/lotImages/"));
   const urls = [
     ...toHttps(thumbnail.replace(/_thb(?=\.jpg$)/i, "_ful")),
@@ -141,6 +143,11 @@ function readDetails(cells: LotCells): Partial<LotFacts> {
   return details;
 }
 
+const nameOf = remembered((cells) => {
+  const [make = "", model = "", modelGroup = "", trim = ""] = cells.split("\0");
+  return readCarName({ make, model, modelGroup, trim });
+});
+
 /** Everything in a row but its lot number and dates, or the first reason to leave it out. */
 export function readListing(cells: LotCells, source: Source, latestYear: number): Listing | Skip {
   if (cells.source && readSource(cells.source) === (source === "A" ? "B" : "A")) {
@@ -154,7 +161,9 @@ export function readListing(cells: LotCells, source: Source, latestYear: number)
   const year = Number(plainDigits(cells.year));
   if (!Number.isInteger(year) || year < 1900 || year > latestYear)
     return new Skip("year", cells.year);
-  const { make, model, modelGroup, trim, usualType } = readCarName(cells);
+  const { make, model, modelGroup, trim, usualType } = nameOf(
+    `${cells.make}\0${cells.model}\0${cells.modelGroup}\0${cells.trim}`,
+  );
   if (!make) return new Skip("make", "");
   const odometer = readOdometer(cells);
   if (odometer instanceof Skip) return odometer;

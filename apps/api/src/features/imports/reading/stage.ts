@@ -49,8 +49,9 @@ async function findDateOrder(filePath: string): Promise<DateOrder | null> {
 function rowTimeReader(now: Date, order: DateOrder | null): (text: string) => string | null {
   return (text) => {
     // Every row has its own time, so Copart's usual form is spared the search through formats.
-    const isPlain = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\dZ$/.test(text) && Date.parse(text) > 0;
-    const moment = isPlain ? text : readMoment({ date: text }, order);
+    if (/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\dZ$/.test(text) && Date.parse(text) <= now.getTime())
+      return text.replace("Z", ".000Z");
+    const moment = readMoment({ date: text }, order);
     if (typeof moment !== "string") return null;
     return new Date(Math.min(Date.parse(moment), now.getTime())).toISOString();
   };

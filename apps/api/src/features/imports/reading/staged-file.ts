@@ -4,6 +4,8 @@ import type { Listing } from "./listing";
 
 // One line a lot, with its number and fingerprint in front: an unchanged lot is never parsed.
 
+const FINGERPRINT_LENGTH = 16;
+
 export interface StagedLot {
   lotNumber: string;
   fingerprint: string;
@@ -26,7 +28,7 @@ export function stagedLine({
   listing,
 }: Omit<StagedLot, "fingerprint">): string {
   const json = JSON.stringify(listing);
-  const fingerprint = hash("sha1", json, "base64url").slice(0, 16);
+  const fingerprint = hash("sha1", json, "base64url").slice(0, FINGERPRINT_LENGTH);
   return `${lotNumber}\t${fingerprint}\t${line}\t${updatedAt ?? ""}\t${json}\n`;
 }
 
@@ -34,18 +36,23 @@ export function mentionLine(lotNumber: string): string {
   return `${lotNumber}\t\n`;
 }
 
-function toEntry(text: string): StagedEntry {
+function toStagedLot(text: string): StagedLot {
   const [lotNumber = "", fingerprint = "", line, updatedAt, json = ""] = text.split("\t");
   return {
     lotNumber,
     fingerprint,
-    read: () => ({
-      lotNumber,
-      fingerprint,
-      line: Number(line),
-      updatedAt: updatedAt || null,
-      listing: JSON.parse(json),
-    }),
+    line: Number(line),
+    updatedAt: updatedAt || null,
+    listing: JSON.parse(json),
+  };
+}
+
+function toEntry(text: string): StagedEntry {
+  const gap = text.indexOf("\t");
+  return {
+    lotNumber: text.slice(0, gap),
+    fingerprint: text.slice(gap + 1, gap + 1 + FINGERPRINT_LENGTH),
+    read: () => toStagedLot(text),
   };
 }
 
