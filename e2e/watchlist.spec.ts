@@ -11,7 +11,7 @@ const starred = async (buyer) => (await buyer.api.watchlist.list()).items;
 const TALL = { viewport: { width: 390, height: 3000 } };
 
 async function addStarred(server, buyer, overrides = {}, details = {}) {
-  const lot = await addLot(server.ctx, overrides);
+  const lot = await publishLot(server.ctx, overrides);
   await buyer.api.watchlist.star({ lotId: lot.id, ...details });
   return lot;
 }

@@ -24,9 +24,9 @@ export function CompareChoice({ lot, chosen, onChange }: CompareChoiceProps): Re
   };
   return (
     <Card className="flex-row flex-wrap items-center p-3">
-      <View className="min-w-[10rem] flex-1">
+      <View className="min-w-[6rem] flex-1">
         <Checkbox
-          label={`${lotName(lot)} · ${format.usd(lot.currentBid)}`}
+          label={`${lotName(lot)}, ${format.usd(lot.currentBid)}`}
           checked={chosen.includes(lot.id)}
           onChange={choose}
         />

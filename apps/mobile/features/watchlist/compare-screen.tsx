@@ -1,7 +1,7 @@
 import { useLocale, useNow } from "@car-auction/client";
 import type { Lot } from "@car-auction/contract/lot";
 import { WATCH_LIMITS } from "@car-auction/rules/watchlist";
-import { Button, Empty, QueryFallback, Screen, StaleNotice, Toggle } from "@car-auction/ui";
+import { Button, cn, Empty, QueryFallback, Screen, StaleNotice, Toggle } from "@car-auction/ui";
 import { useQueries } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
@@ -14,6 +14,9 @@ import { compareLots } from "./comparison";
 import { useWatchlist } from "./queries";
 
 const { comparedMin: min, comparedMax: max } = WATCH_LIMITS;
+
+/** Wide enough that the language's longer words do not break. */
+const NARROWEST_COLUMN = { en: "w-[5.5rem]", ka: "w-[7rem]", ru: "w-[7rem]" };
 
 function Comparison({ lots }: { lots: Lot[] }): ReactNode {
   const locale = useLocale();
@@ -46,7 +49,7 @@ function Comparison({ lots }: { lots: Lot[] }): ReactNode {
     <View className="gap-3" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       {/* Measured in rem, because a browser's larger text does not show in `fontScale`. */}
       <View
-        className="absolute h-[1px] w-[5.5rem]"
+        className={cn("absolute h-[1px]", NARROWEST_COLUMN[locale.language])}
         onLayout={(event) => setNarrowestColumn(event.nativeEvent.layout.width)}
       />
       <ComparedLots {...layout} />

@@ -27,7 +27,7 @@ export function RelistedNotice({ item: { lotId, relistedAs } }: { item: WatchIte
   return (
     <Notice icon="repeat-outline" title={t("watchlist.relisted.title")} text={`${where} · ${when}`}>
       <ActionError action={move} />
-      <View className="max-w-full flex-row flex-wrap gap-x-1">
+      <View className="max-w-full flex-row flex-wrap gap-x-1 pt-1">
         <Button
           small
           label={t("watchlist.relisted.move")}

@@ -68,7 +68,7 @@ function PriceFooter({ item, standing, now }: Omit<WatchCardProps, "onEdit">): R
         ended ? "bg-tint" : "bg-primary",
       )}
     >
-      <View accessible className="min-w-[9rem] flex-1">
+      <View accessible className="min-w-[6rem] flex-1">
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <Text variant="strong" className={cn("text-lg", ink)}>
             {format.usd(lot.currentBid)}

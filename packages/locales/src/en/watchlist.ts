@@ -146,7 +146,7 @@ export default {
     delivered: "Delivered, at the next bid",
     customs: "Customs (indicative)",
     findings: "History findings",
-    noFindings: "None in our records",
+    noFindings: "None found",
     unavailable: "Not available",
     price: "Price",
     condition: "Condition and history",

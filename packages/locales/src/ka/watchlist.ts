@@ -149,7 +149,7 @@ export default {
     delivered: "ჩამოყვანით, შემდეგ ბიდზე",
     customs: "განბაჟება (სავარაუდო)",
     findings: "ისტორიაში აღმოჩენილი",
-    noFindings: "ჩვენს ჩანაწერებში არაფერია",
+    noFindings: "არ აღმოჩნდა",
     unavailable: "უცნობია",
     price: "ფასი",
     condition: "მდგომარეობა და ისტორია",

@@ -155,7 +155,7 @@ export default {
     delivered: "С доставкой, при следующей ставке",
     customs: "Растаможка (ориентировочно)",
     findings: "Найдено в истории",
-    noFindings: "В наших записях ничего нет",
+    noFindings: "Не найдено",
     unavailable: "Нет данных",
     price: "Цена",
     condition: "Состояние и история",
