@@ -41,7 +41,5 @@ export const carDetailSchema = carSchema.extend({
   photoGroups: z.array(z.object({ group: z.enum(PHOTO_GROUPS), photos: z.array(z.string()) })),
   /** Newest first. */
   events: z.array(locationEventSchema),
-  /** The purchase first, then any later costs. */
-  invoiceIds: z.array(id),
 });
 export type CarDetail = z.infer<typeof carDetailSchema>;

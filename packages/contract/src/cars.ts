@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id, pageOf, pageQuery, route } from "./base";
+import { id, listOf, pageOf, pageQuery, route } from "./base";
 import { carDetailSchema, carSchema } from "./car";
 
 export { carsStaffContract } from "./cars-staff";
@@ -8,6 +8,9 @@ export const carsContract = {
   list: route("GET", "/cars", "Purchased cars, newest first")
     .input(pageQuery)
     .output(pageOf(carSchema)),
+  names: route("GET", "/cars/names", "The newest 2,000 cars in brief, for choosing one").output(
+    listOf(carSchema.pick({ id: true, name: true, vin: true, lotId: true })),
+  ),
   get: route("GET", "/cars/{id}", "One car, with its photos and timeline")
     .input(z.object({ id }))
     .output(carDetailSchema),

@@ -9,6 +9,7 @@ import {
 import { LIMITS } from "@car-auction/rules/limits";
 import { LANGUAGES } from "@car-auction/rules/vocabulary";
 import { z } from "zod";
+import { typedAmount } from "./amount-field";
 import { id, moment, positiveDollars, text } from "./base";
 import { carDetailSchema, locationEventSchema } from "./car";
 import { uploadUrl } from "./media";
@@ -33,8 +34,16 @@ export const newClaimSchema = z.object({
   /** For a missing item. */
   missingItems: z.array(z.enum(MISSING_ITEMS)).max(MISSING_ITEMS.length).default([]),
   amount: positiveDollars.nullish(),
+  /** Made with the draft. Sent again for the same car, it answers with the claim already filed. */
+  clientId: id.optional(),
 });
 export type NewClaim = z.infer<typeof newClaimSchema>;
+
+/** An amount field that may stay empty. */
+export const optionalTypedAmount = z
+  .string()
+  .transform((typed) => typed.trim() || null)
+  .pipe(typedAmount.pipe(positiveDollars).nullable());
 
 export const newMessageSchema = z.object({
   id,

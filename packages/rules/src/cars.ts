@@ -11,6 +11,10 @@ export const SHIPPING_STAGES = [
 export const CAR_STAGES = ["won", "paid", ...SHIPPING_STAGES] as const;
 export type CarStage = (typeof CAR_STAGES)[number];
 
+export function isShippingStage(stage: CarStage): boolean {
+  return SHIPPING_STAGES.some((shipping) => shipping === stage);
+}
+
 export const TITLE_STATUSES = ["pending", "received", "sent"] as const;
 export type TitleStatus = (typeof TITLE_STATUSES)[number];
 

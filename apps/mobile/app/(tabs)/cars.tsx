@@ -1,1 +1,1 @@
-export { MoreScreen as default } from "@/features/account/more-screen";
+export { CarsScreen as default } from "@/features/cars/cars-screen";

@@ -6,7 +6,6 @@ export default {
   car: "Car",
   location: "Current location",
   since: "Since {{at, date}}",
-  step: "Stage {{step}} of {{steps}}",
   timeline: "Timeline",
   photos: "Photos",
   documents: "Title and documents",

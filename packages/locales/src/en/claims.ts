@@ -85,8 +85,6 @@ export default {
   },
   form: {
     car: "Car",
-    chooseCar: "Choose a car",
-    changeCar: "Change car",
     noCarsTitle: "No cars to claim for",
     noCarsBody: "A claim is about a car that you have won.",
     type: "What happened?",
@@ -102,10 +100,11 @@ export default {
     submit: "Send claim",
     sent: "Claim sent",
     keptOffline: "Offline. Your draft is saved on this device: send it when you are back online.",
-    kept: "Your draft is saved on this device as you write.",
+    kept: "The draft is saved on this device",
     discard: "Discard draft",
     discardWarning: "Its text and photos will be removed from this device.",
     resume: "Continue your draft",
+    incomplete: "Check the marked fields above.",
   },
   compare: {
     title: "Before and after",
@@ -129,6 +128,7 @@ export default {
     notSent: "Not sent",
     view: "Part of the claim",
     newReply: "Support has written",
+    tooLong: "A message can be at most {{limit, integer}} characters.",
   },
   reopen: {
     action: "Reopen claim",
@@ -180,5 +180,4 @@ export default {
       body: "{{number}}, {{car}}. Open it to read why.",
     },
   },
-  draft: "Draft",
 };

@@ -9,7 +9,6 @@ export default {
   car: "ავტომობილი",
   location: "მიმდინარე მდებარეობა",
   since: "თარიღი: {{at, date}}",
-  step: "ეტაპი {{step}} / {{steps}}",
   timeline: "ქრონოლოგია",
   photos: "ფოტოები",
   documents: "ტაიტლი და დოკუმენტები",

@@ -10,7 +10,6 @@ export default {
   car: "Автомобиль",
   location: "Текущее местоположение",
   since: "С {{at, date}}",
-  step: "Этап {{step}} из {{steps}}",
   timeline: "Хронология",
   photos: "Фотографии",
   documents: "Тайтл и документы",

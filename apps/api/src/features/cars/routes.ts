@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull } from "drizzle-orm";
+import { and, desc, eq, isNull, type SQL } from "drizzle-orm";
 import type { Context, Tx } from "../../platform/context";
 import { readPage } from "../../platform/database/orm";
 import { inTransaction } from "../../platform/database/transaction";
@@ -11,6 +11,11 @@ import { addShippingEvent, removeShippingEvent, setTitleStatus } from "./shippin
 import { cars } from "./tables";
 import { carDescriber, carSearch, describeCar } from "./views";
 
+const MAX_NAMES = 2000;
+
+const carsOf = (userId: string): SQL | undefined =>
+  and(eq(cars.userId, userId), isNull(cars.cancelledAt));
+
 async function commit(ctx: Context, work: (tx: Tx) => Promise<void>): Promise<{ ok: true }> {
   await inTransaction(ctx, work);
   return { ok: true };
@@ -19,15 +24,20 @@ async function commit(ctx: Context, work: (tx: Tx) => Promise<void>): Promise<{ 
 export const carRoutes = {
   list: signedIn.cars.list.handler(async ({ context: { ctx, user }, input }) => {
     const { items, hasMore } = await readPage(
-      ctx.db
-        .select()
-        .from(cars)
-        .where(and(eq(cars.userId, user.id), isNull(cars.cancelledAt)))
-        .orderBy(desc(cars.wonAt), cars.id),
+      ctx.db.select().from(cars).where(carsOf(user.id)).orderBy(desc(cars.wonAt), cars.id),
       input.page,
     );
     return { items: items.map(await carDescriber(ctx, items)), hasMore };
   }),
+
+  names: signedIn.cars.names.handler(async ({ context: { ctx, user } }) => ({
+    items: await ctx.db
+      .select({ id: cars.id, name: cars.name, vin: cars.vin, lotId: cars.lotId })
+      .from(cars)
+      .where(carsOf(user.id))
+      .orderBy(desc(cars.wonAt))
+      .limit(MAX_NAMES),
+  })),
 
   get: signedIn.cars.get.handler(async ({ context: { ctx, user }, input }) =>
     describeCar(ctx, await getCar(ctx, input.id, user.id)),

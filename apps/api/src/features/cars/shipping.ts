@@ -1,5 +1,5 @@
 import type { carEventSchema } from "@car-auction/contract/cars-staff";
-import { CAR_LIMITS, type TitleStatus } from "@car-auction/rules/cars";
+import { CAR_LIMITS, isShippingStage, type TitleStatus } from "@car-auction/rules/cars";
 import { after, MINUTE } from "@car-auction/rules/time";
 import { eq } from "drizzle-orm";
 import type { z } from "zod";
@@ -78,7 +78,7 @@ export async function removeShippingEvent(
   const car = await lockCar(tx, carId);
   const events = await listEvents(tx, carId);
   const mistake = found(events.find((event) => event.id === eventId));
-  if (mistake.stage === "won" || mistake.stage === "paid") throw refusal("CAR_EVENT_FIXED");
+  if (!isShippingStage(mistake.stage)) throw refusal("CAR_EVENT_FIXED");
 
   await tx.db.delete(locationEvents).where(eq(locationEvents.id, eventId));
   await followEvents(

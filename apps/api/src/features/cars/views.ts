@@ -1,14 +1,11 @@
 import type { Car, CarDetail } from "@car-auction/contract/car";
 import { PHOTO_GROUPS } from "@car-auction/rules/cars";
-import { and, eq, inArray, ne, type SQL, sql } from "drizzle-orm";
+import { and, inArray, type SQL, sql } from "drizzle-orm";
 import type { Context } from "../../platform/context";
 import { users } from "../account/tables";
 import { mediaUrl } from "../media/service";
-import { invoices } from "../wallet/tables";
 import { listEvents } from "./records";
 import { type CarRow, carDocuments, carPhotos, cars } from "./tables";
-
-const MAX_INVOICES = 20;
 
 type Describe = (row: CarRow) => Car & Pick<CarDetail, "photoGroups">;
 
@@ -53,17 +50,10 @@ export async function carDescriber(ctx: Context, rows: CarRow[]): Promise<Descri
 export async function describeCar(ctx: Context, row: CarRow): Promise<CarDetail> {
   const describe = await carDescriber(ctx, [row]);
   const events = await listEvents(ctx, row.id);
-  const billed = await ctx.db
-    .select({ id: invoices.id })
-    .from(invoices)
-    .where(and(eq(invoices.carId, row.id), ne(invoices.status, "void")))
-    .orderBy(invoices.sequence)
-    .limit(MAX_INVOICES);
   return {
     ...describe(row),
     listing: row.listing,
     events: events.map((event) => ({ ...event, at: event.at.toISOString() })),
-    invoiceIds: billed.map((invoice) => invoice.id),
   };
 }
 

@@ -82,6 +82,17 @@ describe("filing", () => {
     expect(second.id).toBe(first.id);
   });
 
+  test("a draft sent twice files one claim, and words changed in between are kept", async () => {
+    const { file } = await filed();
+    const clientId = randomUUID();
+    const [first, second] = await Promise.all([file({ clientId }), file({ clientId })]);
+    expect(second).toMatchObject({ id: first.id, messages: [{ position: 1 }] });
+    expect(await file({ clientId, description: "The roof too." })).toMatchObject({
+      id: first.id,
+      messages: [{ text: "The hood is dented." }, { text: "The roof too." }],
+    });
+  });
+
   test("another buyer finds no such claim", async () => {
     const { id } = await filed();
     const { claims: theirs } = (await server.buyer()).api;

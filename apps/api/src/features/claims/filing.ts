@@ -16,17 +16,28 @@ import { refusal } from "../../platform/errors";
 import { describeCar, lockCar, requireLiveCar } from "../cars/service";
 import type { CarRow } from "../cars/tables";
 import { type ClaimMessageRow, type ClaimRow, claimMessages, claims } from "./tables";
-import { acceptMessage, appendEntry, findSent, lockClaim } from "./thread";
+import { acceptMessage, appendEntry, findSent, getClaim, lockClaim } from "./thread";
 
 async function delayEvidenceOf(tx: Tx, car: CarRow): Promise<DelayEvidence> {
   const { stage, stageAt, events } = await describeCar(tx, car);
   return { stage, events, daysInStage: wholeDaysBetween(stageAt, tx.clock.now()) };
 }
 
+/** The first try arrived but its answer was lost. Words changed since then join the thread. */
+async function amendClaim(tx: Tx, claim: ClaimRow, form: NewClaim): Promise<ClaimRow> {
+  const { description: text, photos, clientId } = form;
+  if (text === claim.description) return claim;
+  await writeToStaff(tx, claim.userId, { id: claim.id, text, photos, clientId });
+  return getClaim(tx, claim.id);
+}
+
 export async function fileClaim(tx: Tx, userId: string, form: NewClaim): Promise<ClaimRow> {
   const { type, description, photos } = form;
   const car = requireLiveCar(await lockCar(tx, form.carId, userId));
-  if ((await tx.db.$count(claims, eq(claims.carId, car.id))) >= CLAIM_LIMITS.perCar) {
+  const earlier = await tx.db.select().from(claims).where(eq(claims.carId, car.id));
+  const repeated = earlier.find((claim) => claim.clientId === form.clientId);
+  if (repeated) return amendClaim(tx, repeated, form);
+  if (earlier.length >= CLAIM_LIMITS.perCar) {
     throw refusal("TOO_MANY_CLAIMS", { limit: CLAIM_LIMITS.perCar });
   }
   const now = tx.clock.now();
@@ -37,6 +48,7 @@ export async function fileClaim(tx: Tx, userId: string, form: NewClaim): Promise
         userId,
         carId: car.id,
         carName: car.name,
+        clientId: form.clientId,
         type,
         description,
         amount: form.amount,

@@ -28,6 +28,7 @@ export const claims = pgTable(
       .notNull()
       .references(() => cars.id),
     carName: text().notNull(),
+    clientId: uuid(),
     type: text().$type<ClaimType>().notNull(),
     status: text().$type<ClaimStatus>().notNull(),
     description: text().notNull(),

@@ -40,4 +40,5 @@ export default {
     unassigned: "Left claim {{number}} unassigned",
     noted: "Added a note to claim {{number}}",
   },
+  aboveClaimed: "This is more than the {{amount, usd}} that the buyer claimed.",
 };

@@ -2,30 +2,25 @@ import type en from "../../en/staff/cars";
 import type { Translation } from "../../shape";
 
 export default {
-  title: "ავტომობილები",
   search: "ავტომობილი, VIN, ლოტი ან მყიდველი",
   empty: "ავტომობილი ვერ მოიძებნა. ავტომობილი აქ ბიდის მოგებისას ჩნდება.",
-  buyer: "მყიდველი",
   stage: "ეტაპი",
   titleStatus: "ტაიტლის სტატუსი",
   select: "მონიშვნა: {{car}}",
   selectHint: "მონიშნეთ კონტეინერის ავტომობილები, რომ ყველას ერთი მოვლენა დაემატოს.",
-  selected: "მონიშნულია: {{cars}}",
   addEvent: "მოვლენის დამატება",
   eventAdded: "მოვლენა დაემატა",
   place: "ადგილი",
   when: "როდის",
-  whenHint: "თქვენი სასაათო სარტყლით. ცარიელი ველი ნიშნავს ახლანდელ დროს.",
+  whenHint: "თუ ახლახან მოხდა, დრო ცარიელი დატოვეთ.",
   note: "შენიშვნა მყიდველისთვის",
   removeEvent: "მოვლენის წაშლა: „{{stage}}“",
   removeFile: "წაშლა: {{name}}",
   removeWarning: "მყიდველი მას ვეღარ ნახავს.",
-  photoGroup: "სად არის გადაღებული ფოტოები",
   addPhotos: "ფოტოების დამატება",
   addDocument: "დოკუმენტის დამატება",
   documentName: "დოკუმენტის სახელი",
   documentKind: "სახეობა",
-  documentFile: "PDF ფაილი",
   errors: {
     CAR_EVENT_IN_FUTURE:
       "მოვლენის თარიღი მომავალში ვერ იქნება. მოსალოდნელი თარიღი შენიშვნაში მიუთითეთ.",
@@ -44,4 +39,5 @@ export default {
     documentAdded: "დაამატა დოკუმენტი — {{car}}: {{name}}",
     fileRemoved: "წაშალა ფოტო ან დოკუმენტი — {{car}}",
   },
+  chooseStage: "აირჩიეთ ეტაპი.",
 } satisfies Translation<typeof en>;

@@ -44,4 +44,5 @@ export default {
     unassigned: "პრეტენზიას {{number}} პასუხისმგებელი მოუხსნა",
     noted: "პრეტენზიას {{number}} შენიშვნა დაურთო",
   },
+  aboveClaimed: "ეს მეტია, ვიდრე მყიდველმა მოითხოვა ({{amount, usd}}).",
 } satisfies Translation<typeof en>;

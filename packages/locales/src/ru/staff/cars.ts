@@ -2,30 +2,25 @@ import type en from "../../en/staff/cars";
 import type { Translation } from "../../shape";
 
 export default {
-  title: "Автомобили",
   search: "Автомобиль, VIN, лот или покупатель",
   empty: "Автомобили не найдены. Автомобиль появляется здесь, когда ставка выигрывает.",
-  buyer: "Покупатель",
   stage: "Этап",
   titleStatus: "Статус тайтла",
   select: "Выбрать {{car}}",
   selectHint: "Отметьте автомобили в контейнере, чтобы добавить всем одно событие.",
-  selected: "Выбрано: {{cars}}",
   addEvent: "Добавить событие",
   eventAdded: "Событие добавлено",
   place: "Место",
   when: "Когда",
-  whenHint: "По вашему часовому поясу. Пустое поле означает «сейчас».",
+  whenHint: "Если это произошло только что, оставьте время пустым.",
   note: "Примечание для покупателя",
   removeEvent: "Удалить событие «{{stage}}»",
   removeFile: "Удалить {{name}}",
   removeWarning: "Покупатель больше этого не увидит.",
-  photoGroup: "Где сделаны фото",
   addPhotos: "Добавить фото",
   addDocument: "Добавить документ",
   documentName: "Название документа",
   documentKind: "Вид",
-  documentFile: "Файл PDF",
   errors: {
     CAR_EVENT_IN_FUTURE: "Событие не может быть в будущем. Ожидаемую дату укажите в примечании.",
     CAR_EVENT_FIXED: "Выигрыш и оплату нельзя удалить из хронологии.",
@@ -44,4 +39,5 @@ export default {
     documentAdded: "Добавлен документ для {{car}}: {{name}}",
     fileRemoved: "Удалено фото или документ для {{car}}",
   },
+  chooseStage: "Выберите этап.",
 } satisfies Translation<typeof en>;

@@ -44,4 +44,5 @@ export default {
     unassigned: "С претензии {{number}} снят ответственный",
     noted: "Добавлена заметка к претензии {{number}}",
   },
+  aboveClaimed: "Это больше, чем запросил покупатель ({{amount, usd}}).",
 } satisfies Translation<typeof en>;

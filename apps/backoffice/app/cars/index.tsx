@@ -1,0 +1,1 @@
+export { CarsPage as default } from "@/features/cars/cars-page";

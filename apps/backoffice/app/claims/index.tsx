@@ -1,0 +1,1 @@
+export { ClaimQueuePage as default } from "@/features/claims/queue-page";

@@ -1,0 +1,27 @@
+import { Tappable, Text } from "@car-auction/ui";
+import type { ReactNode } from "react";
+
+interface TextLinkProps {
+  href: string;
+  text: string;
+  detail?: string | null;
+}
+
+export function TextLink({ href, text, detail }: TextLinkProps): ReactNode {
+  return (
+    <Tappable href={href} label={detail ? `${text}, ${detail}` : text} className="justify-center">
+      <Text variant="label" className="text-deep">
+        {text}
+      </Text>
+      {detail ? <Text variant="caption">{detail}</Text> : null}
+    </Tappable>
+  );
+}
+
+export function BuyerLink({
+  buyer,
+}: {
+  buyer: { id: string; name: string; email: string };
+}): ReactNode {
+  return <TextLink href={`/buyers/${buyer.id}`} text={buyer.name || buyer.email} />;
+}
