@@ -213,6 +213,7 @@ CREATE TABLE "claims" (
 	"user_id" uuid NOT NULL,
 	"car_id" uuid NOT NULL,
 	"car_name" text NOT NULL,
+	"client_id" uuid,
 	"type" text NOT NULL,
 	"status" text NOT NULL,
 	"description" text NOT NULL,

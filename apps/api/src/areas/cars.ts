@@ -1,3 +1,4 @@
+import { seedSampleJourneys } from "../demo/cars";
 import { copyAuctionPhotos } from "../features/cars/auction-photos";
 import { carRoutes, carStaffRoutes } from "../features/cars/routes";
 import type { Area } from "../platform/area";
@@ -6,4 +7,5 @@ export const carsArea = {
   routes: carRoutes,
   staffRoutes: carStaffRoutes,
   jobs: [copyAuctionPhotos],
+  seedDemo: seedSampleJourneys,
 } satisfies Area;

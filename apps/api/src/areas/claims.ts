@@ -1,3 +1,4 @@
+import { seedSampleClaims } from "../demo/claims";
 import { serveClaimPdf } from "../features/claims/export";
 import { claimRoutes } from "../features/claims/routes";
 import { claimStaffRoutes } from "../features/claims/staff-routes";
@@ -7,4 +8,5 @@ export const claimsArea = {
   routes: claimRoutes,
   staffRoutes: claimStaffRoutes,
   http: serveClaimPdf,
+  seedDemo: seedSampleClaims,
 } satisfies Area;

@@ -29,3 +29,24 @@ export async function upload(user: Pick<TestUser, "api">, bytes?: Uint8Array): P
   const { url } = await user.api.media.upload({ file: fileOf(bytes ?? (await samplePhoto())) });
   return url;
 }
+
+/** Twelve megapixels of detail and sensor noise, about as heavy as a phone camera's file. */
+export async function cameraPhoto(): Promise<Buffer> {
+  const noise = (width: number, height: number, sigma: number) =>
+    sharp({
+      create: {
+        width,
+        height,
+        channels: 3,
+        background: "gray",
+        noise: { type: "gaussian", mean: 128, sigma },
+      },
+    });
+  const grain = await noise(504, 504, 12).png().toBuffer();
+  return sharp(await noise(336, 252, 50).png().toBuffer())
+    .resize(4032, 3024)
+    .composite([{ input: grain, tile: true, blend: "overlay" }])
+    .withMetadata({ orientation: 6 })
+    .jpeg({ quality: 90 })
+    .toBuffer();
+}

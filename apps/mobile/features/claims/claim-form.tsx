@@ -20,7 +20,13 @@ import { useController, useForm } from "react-hook-form";
 import { PhotoSlots } from "@/features/media/photo-slots";
 import { uploadedUrls } from "@/features/media/uploads";
 import { api } from "@/lib/api";
-import { type ClaimForm, claimFormSchema, type Draft, useDrafts } from "./drafts";
+import {
+  type ClaimForm,
+  type ClaimFormValues,
+  claimFormSchema,
+  type Draft,
+  useDrafts,
+} from "./drafts";
 import { type CarChoices, CarSection, TypeSections } from "./form-sections";
 
 const fileWithPhotos = {
@@ -56,7 +62,11 @@ export function ClaimFormScreen({ draft, cars, onDiscarded }: ClaimFormProps): R
   const queryClient = useQueryClient();
   const { drafts, save, discard } = useDrafts();
   const [preparing, setPreparing] = useState(false);
-  const { control, handleSubmit, watch, getValues, formState } = useForm({
+  const { control, handleSubmit, watch, getValues, formState } = useForm<
+    ClaimFormValues,
+    unknown,
+    ClaimForm
+  >({
     resolver: zodResolver(claimFormSchema),
     defaultValues: draft,
   });
