@@ -45,13 +45,11 @@ test("staff's photos and documents reach the buyer, also after their URLs have e
     { name: "notes.jpg", mimeType: "image/jpeg", buffer: Buffer.from("not a picture") },
   ]);
   await expect(portPhotos.getByRole("alert")).toContainText("notes.jpg: This file is not a photo");
-  await office
-    .locator('input[accept="application/pdf"]')
-    .setInputFiles({
-      name: "Title scan.pdf",
-      mimeType: "application/pdf",
-      buffer: await samplePdf(),
-    });
+  await office.locator('input[accept="application/pdf"]').setInputFiles({
+    name: "Title scan.pdf",
+    mimeType: "application/pdf",
+    buffer: await samplePdf(),
+  });
   await office.getByRole("button", { name: "Save" }).click();
   await expect(office.getByRole("dialog")).toBeHidden();
   await office.getByRole("radio", { name: "Title received" }).click();

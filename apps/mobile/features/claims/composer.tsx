@@ -43,7 +43,7 @@ export function Composer({ outbox: { writing, write, send } }: { outbox: Outbox 
         <Field
           hideLabel
           multiline
-          rows={isShort ? 1 : 3}
+          numberOfLines={isShort ? 1 : 3}
           className="flex-1"
           inputClassName="max-h-[140px] min-h-[48px]"
           label={t("claims.thread.message")}
