@@ -1,4 +1,5 @@
-import { mediaRoutes, serveMedia } from "../features/media/routes";
+import { serveMedia } from "../features/media/http";
+import { mediaRoutes } from "../features/media/routes";
 import { clearUnattachedUploads } from "../features/media/uploads";
 import type { Area } from "../platform/area";
 

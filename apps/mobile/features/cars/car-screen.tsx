@@ -18,7 +18,7 @@ import { useLocalSearchParams } from "expo-router";
 import { Fragment, type ReactNode } from "react";
 import { ClaimCard } from "@/features/claims/claim-card";
 import { mediaLinks } from "@/features/media/links";
-import { CarInvoices } from "@/features/wallet/invoice-card";
+import { InvoiceCard } from "@/features/wallet/invoice-card";
 import { api } from "@/lib/api";
 import { keepOffline } from "@/lib/offline-cache";
 import { Journey } from "./journey";
@@ -64,6 +64,11 @@ function Photos({ car }: { car: CarDetail }): ReactNode {
       </Card>
     </Section>
   );
+}
+
+function CarInvoices({ carId }: { carId: string }): ReactNode {
+  const { data } = useQuery(api.wallet.invoices.queryOptions({ input: { carId }, ...keepOffline }));
+  return data?.items.map((invoice) => <InvoiceCard key={invoice.id} invoice={invoice} />);
 }
 
 function CarClaims({ carId }: { carId: string }): ReactNode {

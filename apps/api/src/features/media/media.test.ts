@@ -71,6 +71,7 @@ test.each([
   ["FILE_DAMAGED", async () => (await samplePhoto()).subarray(0, 20)],
   ["FILE_DAMAGED", async () => (await samplePdf()).subarray(0, 600)],
   ["PHOTO_TOO_LARGE", async () => padded(await samplePhoto(), LIMITS.photoBytes)],
+  ["PHOTO_TOO_LARGE", async () => padded(await samplePhoto(), 2 * LIMITS.pdfBytes)],
   ["PDF_TOO_LARGE", async () => padded(await samplePdf(), LIMITS.pdfBytes)],
   ["PHOTO_TOO_MANY_PIXELS", () => blank(10_000, 6001).jpeg({ quality: 1 }).toBuffer()],
 ])("a bad file is refused with %s", async (code, make) => {
@@ -78,6 +79,16 @@ test.each([
   const file = fileOf(await make(), "photo.jpg");
   await expect(buyer.api.media.upload({ file })).rejects.toMatchObject({ code });
   expect(await server.ctx.db.$count(media, eq(media.ownerId, buyer.id))).toBe(0);
+});
+
+test.each(["", "; boundary=x"])("a broken form is refused (%s)", async (boundary) => {
+  const { headers } = await server.buyer();
+  const reply = await fetch(`${server.url}/api/media`, {
+    method: "POST",
+    headers: { ...headers, "content-type": `multipart/form-data${boundary}` },
+    body: '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\ncut sho',
+  });
+  expect(await reply.json()).toMatchObject({ code: "FILE_DAMAGED", status: 400 });
 });
 
 test("a file opens only by a fresh signed URL, which only its owner and staff can get", async () => {

@@ -1,11 +1,7 @@
 import { and, eq } from "drizzle-orm";
-import type { Hono } from "hono";
-import type { Context } from "../../platform/context";
 import { found } from "../../platform/errors";
-import { requireSignedUrl } from "../../platform/signed-urls";
 import { signedIn } from "../account/guard";
-import { looksLikePdf } from "./prepare";
-import { mediaUrl, readMedia } from "./service";
+import { mediaUrl } from "./service";
 import { media } from "./tables";
 import { storeUpload } from "./uploads";
 
@@ -24,16 +20,3 @@ export const mediaRoutes = {
     return { url: mediaUrl(ctx, found(file).id) };
   }),
 };
-
-export function serveMedia(app: Hono, ctx: Context): void {
-  app.get("/media/:id{[0-9a-f-]+}", async (c) => {
-    requireSignedUrl(ctx, c.req.url);
-    const size = c.req.query("size") === "thumb" ? "thumb" : "full";
-    const bytes = found(await readMedia(ctx, c.req.param("id"), size));
-    return c.body(bytes, 200, {
-      "content-type": looksLikePdf(bytes) ? "application/pdf" : "image/jpeg",
-      "cache-control": "private, max-age=600",
-      "x-content-type-options": "nosniff",
-    });
-  });
-}
