@@ -122,7 +122,7 @@ test("the form names a damaged file and an 11th photo, and keeps working offline
   await expect(app.getByRole("button", { name: "You: photo 9 of 9" })).toBeVisible();
 
   const [{ id }] = (await buyer.api.claims.list({})).items;
-  await app.getByRole("button", { name: "Back" }).click();
+  await app.goto("/claims");
   await (await server.staff()).api.staff.claims.reply({ id, text: "We are looking for it." });
   await expect(app.getByRole("link", { name: /Missing item.*2 new/ })).toBeVisible();
   await expect(app.getByText("Continue your draft")).toHaveCount(0);
