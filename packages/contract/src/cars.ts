@@ -21,5 +21,6 @@ export const carsErrors = {
   CAR_CANCELLED: 409,
   CAR_EVENT_IN_FUTURE: 400,
   CAR_EVENT_FIXED: 409,
+  CAR_PHOTO_FIXED: 409,
   CAR_RECORD_FULL: 409,
 } as const;

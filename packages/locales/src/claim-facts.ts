@@ -10,6 +10,11 @@ function stated(facts: [string, string | null | undefined | false | 0][]): Fact[
   return facts.flatMap(([label, value]) => (value ? [[label, value]] : []));
 }
 
+/** A lot with no city leaves only its state's code as the place, which is spelled out. */
+export function placeName(place: string, { lookUp }: Locale): string {
+  return (/^[A-Z]{2}$/.test(place) && lookUp(`lot.state.${place}`)) || place;
+}
+
 export function keysAsListed({ listing }: CarDetail, { t }: Locale): string {
   if (listing.hasKeys === null) return t("common.unknown");
   return t(listing.hasKeys ? "common.yes" : "common.no");

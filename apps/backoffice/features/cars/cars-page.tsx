@@ -53,7 +53,14 @@ export function CarsPage(): ReactNode {
       ),
     },
     { title: t("staff.common.buyer"), cell: ({ buyer }) => <BuyerLink buyer={buyer} /> },
-    { title: t("staff.cars.stage"), cell: (car) => <StageBadge stage={car.stage} /> },
+    {
+      title: t("staff.cars.stage"),
+      cell: (car) => (
+        <View>
+          <StageBadge stage={car.stage} />
+        </View>
+      ),
+    },
     { title: t("cars.location"), cell: (car) => car.place },
     { title: t("staff.common.when"), cell: (car) => format.date(car.stageAt) },
     { title: t("staff.cars.titleStatus"), cell: (car) => t(`cars.titleStatus.${car.titleStatus}`) },

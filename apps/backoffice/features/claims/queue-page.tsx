@@ -52,7 +52,14 @@ export function ClaimQueuePage(): ReactNode {
     },
     { title: t("staff.claims.waiting"), cell: (claim) => <Waiting claim={claim} /> },
     { title: t("claims.facts.type"), cell: (claim) => t(`claims.type.${claim.type}`) },
-    { title: t("staff.common.status"), cell: ({ status }) => <ClaimStatusBadge status={status} /> },
+    {
+      title: t("staff.common.status"),
+      cell: ({ status }) => (
+        <View>
+          <ClaimStatusBadge status={status} />
+        </View>
+      ),
+    },
     { title: t("staff.common.buyer"), cell: ({ buyer }) => <BuyerLink buyer={buyer} /> },
     {
       title: t("staff.claims.assignee"),

@@ -1,5 +1,6 @@
-import { useT } from "@car-auction/client";
+import { useLocale } from "@car-auction/client";
 import type { Car } from "@car-auction/contract/car";
+import { placeName } from "@car-auction/locales/claim-facts";
 import { CAR_STAGES } from "@car-auction/rules/cars";
 import { cn, Icon, Text } from "@car-auction/ui";
 import { StageBadge } from "@car-auction/ui/evidence";
@@ -8,14 +9,14 @@ import { View } from "react-native";
 
 /** The stage, how far along it is, and the current location. */
 export function Journey({ car }: { car: Car }): ReactNode {
-  const t = useT();
+  const locale = useLocale();
   const reached = CAR_STAGES.indexOf(car.stage);
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <StageBadge stage={car.stage} />
         <Text variant="caption" className="shrink">
-          {t("cars.since", { at: car.stageAt })}
+          {locale.t("cars.since", { at: car.stageAt })}
         </Text>
       </View>
       <View aria-hidden className="flex-row gap-1">
@@ -31,7 +32,7 @@ export function Journey({ car }: { car: Car }): ReactNode {
       </View>
       <View className="flex-row items-center gap-1.5">
         <Icon name="location-outline" size={18} />
-        <Text className="flex-1">{car.place}</Text>
+        <Text className="flex-1">{placeName(car.place, locale)}</Text>
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { cn } from "../class-names";
 import { AboveKeyboard } from "../keyboard";
 import { columnStyle, ScreenFooter, useBottomClearance } from "../screen";
@@ -15,6 +15,8 @@ interface ConversationScreenProps {
 }
 
 const NEAR_THE_END = 80;
+/** With large text a header can take more of the window than this, and then it scrolls away. */
+const PINNED_SHARE = 0.3;
 
 export function ConversationScreen({
   header,
@@ -26,6 +28,16 @@ export function ConversationScreen({
   const scroller = useRef<ScrollView>(null);
   const reader = useRef({ mark: endMark, atEnd: true }).current;
   const [top, setTop] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const pinned = headerHeight < useWindowDimensions().height * PINNED_SHARE;
+  const measuredHeader = (
+    <View
+      className={cn(columnStyle(), "pb-1")}
+      onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+    >
+      {header}
+    </View>
+  );
   const clearance = useBottomClearance();
   const follow = (): void => {
     if (reader.atEnd || reader.mark !== endMark) scroller.current?.scrollToEnd({ animated: false });
@@ -39,7 +51,7 @@ export function ConversationScreen({
       onLayout={() => frame.current?.measureInWindow((_left, y) => setTop(y))}
     >
       <AboveKeyboard top={top}>
-        <View className={cn(columnStyle(), "pb-1")}>{header}</View>
+        {pinned && measuredHeader}
         <ScrollView
           ref={scroller}
           tabIndex={0}
@@ -52,6 +64,7 @@ export function ConversationScreen({
             reader.atEnd = left < NEAR_THE_END;
           }}
         >
+          {!pinned && measuredHeader}
           <View
             className={cn(columnStyle(), "gap-3 pt-2")}
             style={{ paddingBottom: composer ? 12 : clearance }}

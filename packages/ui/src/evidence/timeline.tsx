@@ -1,5 +1,6 @@
 import { useLocale, useT } from "@car-auction/client";
 import type { LocationEvent } from "@car-auction/contract/car";
+import { placeName } from "@car-auction/locales/claim-facts";
 import type { CarStage } from "@car-auction/rules/cars";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -31,7 +32,8 @@ interface TimelineProps {
 }
 
 export function Timeline({ label, events, action }: TimelineProps): ReactNode {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t, format } = locale;
   return (
     <View role="list" aria-label={label}>
       {events.map((event, index) => {
@@ -55,7 +57,7 @@ export function Timeline({ label, events, action }: TimelineProps): ReactNode {
             </View>
             <View accessible className={cn("flex-1 pt-1", !isOldest && "pb-4")}>
               <Text variant="strong">{t(`cars.stage.${event.stage}`)}</Text>
-              {event.place ? <Text>{event.place}</Text> : null}
+              {event.place ? <Text>{placeName(event.place, locale)}</Text> : null}
               {event.note ? <Text variant="muted">{event.note}</Text> : null}
               <Text variant="caption">{format.dateTime(event.at)}</Text>
             </View>

@@ -43,6 +43,9 @@ test("a won car keeps its listing and its photos when the lot changes", async ()
   expect(car.photoGroups).toEqual([{ group: "auction", photos: car.photos }]);
   expect(new Set(car.photos.map(mediaIdOf)).size).toBe(4);
   expect((await fetch(server.url + car.photos[3])).status).toBe(200);
+  await expect(office.removeFile({ id, mediaId: mediaIdOf(car.photos[0]) })).rejects.toMatchObject({
+    code: "CAR_PHOTO_FIXED",
+  });
 });
 
 test("paying moves a car to paid once, and never backwards", async () => {

@@ -1,9 +1,10 @@
 import { CAR_LIMITS, type DocumentKind, type PhotoGroup } from "@car-auction/rules/cars";
-import { and, eq } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 import type { Tx } from "../../platform/context";
 import { only } from "../../platform/database/orm";
 import { found, refusal } from "../../platform/errors";
 import { attachUploads, releaseFile } from "../media/service";
+import { media } from "../media/tables";
 import { announceCar, lockCar, requireLiveCar } from "./records";
 import { logCarAction, tellOwner } from "./shipping";
 import { type CarRow, carDocuments, carPhotos } from "./tables";
@@ -60,6 +61,8 @@ export async function removeCarFile(
       .where(and(eq(table.carId, id), eq(table.mediaId, mediaId)))
       .returning({ id: table.id });
   found([...(await removeFrom(carPhotos)), ...(await removeFrom(carDocuments))][0]);
+  const isCopy = await tx.db.$count(media, and(eq(media.id, mediaId), isNull(media.uploaderId)));
+  if (isCopy) throw refusal("CAR_PHOTO_FIXED");
   await releaseFile(tx, mediaId);
   announceCar(tx, car);
   await logCarAction(tx, staffId, car, "staff.cars.actions.fileRemoved");

@@ -39,7 +39,7 @@ export const cars = pgTable(
     stage: text().$type<CarStage>().notNull(),
     stageAt: instant().notNull(),
     place: text().notNull(),
-    /** Whether the auction's photos have been copied. Until then the listing's own are shown. */
+    /** Whether the auction's photos have been copied. */
     photosCopied: boolean().notNull().default(false),
     wonAt: instant().notNull(),
     /** Set when staff reverse the win. */

@@ -24,15 +24,16 @@ export async function carDescriber(ctx: Context, rows: CarRow[]): Promise<Descri
     .orderBy(carDocuments.sequence);
 
   return (row) => {
-    const photoGroups = PHOTO_GROUPS.map((group) => ({
-      group,
-      photos: [
-        ...(group === "auction" && !row.photosCopied ? row.listing.photos : []),
-        ...photos
-          .filter((photo) => photo.carId === row.id && photo.group === group)
-          .map((photo) => mediaUrl(ctx, photo.mediaId)),
-      ],
-    })).filter((group) => group.photos.length > 0);
+    const photoGroups = PHOTO_GROUPS.map((group) => {
+      const kept = photos
+        .filter((photo) => photo.carId === row.id && photo.group === group)
+        .map((photo) => mediaUrl(ctx, photo.mediaId));
+      // Until the auction's photos are copied, the listing's own stand in.
+      return {
+        group,
+        photos: group === "auction" && kept.length === 0 ? row.listing.photos : kept,
+      };
+    }).filter((group) => group.photos.length > 0);
     return {
       ...row,
       photoGroups,

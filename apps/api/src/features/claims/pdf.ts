@@ -1,7 +1,12 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import type { Claim } from "@car-auction/contract/claim";
 import type { Locale } from "@car-auction/locales";
-import { claimFacts, entryHeadline, listingFacts } from "@car-auction/locales/claim-facts";
+import {
+  claimFacts,
+  entryHeadline,
+  listingFacts,
+  placeName,
+} from "@car-auction/locales/claim-facts";
 import { mediaIdOf } from "@car-auction/rules/media";
 import type { Context } from "../../platform/context";
 import { type PdfWriter, type Picture, writePdf } from "../../platform/pdf/writer";
@@ -24,14 +29,15 @@ async function readPictures(
   return pictures;
 }
 
-function drawTimeline(pdf: PdfWriter, claim: Claim, { t, format }: Locale): void {
+function drawTimeline(pdf: PdfWriter, claim: Claim, locale: Locale): void {
+  const { t, format } = locale;
   pdf.heading(t("cars.timeline"));
   pdf.table(
     [{ style: { ink: "muted" } }, { style: { bold: true } }, { share: 1.5 }],
     claim.car.events.map(({ at, stage, place, note }) => [
       format.dateTime(at),
       t(`cars.stage.${stage}`),
-      [place, note].filter(Boolean).join("\n"),
+      [placeName(place, locale), note].filter(Boolean).join("\n"),
     ]),
   );
 }

@@ -23,6 +23,7 @@ export default {
       "An event cannot be dated in the future. Put an expected date in the note.",
     CAR_EVENT_FIXED: "The win and the payment cannot be removed from a timeline.",
     CAR_RECORD_FULL: "The {{car}} can hold at most {{limit}} of these. Remove one first.",
+    CAR_PHOTO_FIXED: "Photos copied from the auction are evidence and cannot be removed.",
   },
   actions: {
     eventAdded: "Added an event to the {{car}}: {{place}}",
