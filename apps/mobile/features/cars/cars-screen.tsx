@@ -28,7 +28,7 @@ function CarCard({ car }: { car: Car }): ReactNode {
               className="h-[76px] w-[112px] rounded-2xl"
             />
           ) : null}
-          <View className="min-w-[9rem] flex-1">
+          <View className="min-w-[5.5rem] flex-1">
             <Text variant="strong">{car.name}</Text>
             {car.vin ? <Text variant="muted">{car.vin}</Text> : null}
           </View>

@@ -88,7 +88,8 @@ export function ClaimFormScreen({ draft, cars, onDiscarded }: ClaimFormProps): R
   });
   const send = handleSubmit((form) => file.mutate({ ...form, clientId }));
 
-  const footer = (
+  // At the end of the form: pinned, its notices would cover the fields at large text sizes.
+  const sending = (
     <>
       {Object.keys(formState.errors).length > 0 && (
         <Notice tone="danger" text={t("claims.form.incomplete")} />
@@ -107,7 +108,7 @@ export function ClaimFormScreen({ draft, cars, onDiscarded }: ClaimFormProps): R
   );
 
   return (
-    <Screen back="/claims" title={t("claims.new")} subtitle={t("claims.form.kept")} footer={footer}>
+    <Screen back="/claims" title={t("claims.new")} subtitle={t("claims.form.kept")}>
       <CarSection control={control} cars={cars} />
       <TypeSections control={control} />
       <Section title={t("claims.facts.title")}>
@@ -142,6 +143,7 @@ export function ClaimFormScreen({ draft, cars, onDiscarded }: ClaimFormProps): R
           />
         </Card>
       </Section>
+      {sending}
       {drafts?.some((kept) => kept.clientId === clientId) && (
         <DiscardDraft
           onConfirm={() => {

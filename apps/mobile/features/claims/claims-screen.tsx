@@ -30,8 +30,8 @@ export function ClaimsScreen(): ReactNode {
       empty={
         <Empty icon="shield-outline" title={t("claims.emptyTitle")} text={t("claims.emptyBody")} />
       }
-      footer={<Button icon="add-outline" label={t("claims.new")} href="/claims/new" />}
     >
+      <Button icon="add-outline" label={t("claims.new")} href="/claims/new" />
       {drafts.map(({ clientId, description }) => (
         <Card key={clientId} className="py-2">
           <MenuRow

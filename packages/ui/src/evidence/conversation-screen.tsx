@@ -26,7 +26,7 @@ export function ConversationScreen({
 }: ConversationScreenProps): ReactNode {
   const frame = useRef<View>(null);
   const scroller = useRef<ScrollView>(null);
-  const reader = useRef({ mark: endMark, atEnd: true }).current;
+  const reader = useRef({ mark: endMark, atEnd: true, offset: 0 }).current;
   const [top, setTop] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const pinned = headerHeight < useWindowDimensions().height * PINNED_SHARE;
@@ -61,7 +61,10 @@ export function ConversationScreen({
           onContentSizeChange={follow}
           onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
             const left = contentSize.height - contentOffset.y - layoutMeasurement.height;
-            reader.atEnd = left < NEAR_THE_END;
+            // Only scrolling back leaves the end: content that grows does not.
+            reader.atEnd =
+              left < NEAR_THE_END || (reader.atEnd && contentOffset.y >= reader.offset);
+            reader.offset = contentOffset.y;
           }}
         >
           {!pinned && measuredHeader}
