@@ -102,7 +102,7 @@ export const searchSchema = z.object({
 });
 export type Search = z.infer<typeof searchSchema>;
 
-const pageRequestSchema = filtersSchema.extend({
+export const pageRequestSchema = filtersSchema.extend({
   sort: optional(z.enum(SORTS)),
   page: pageQuery.shape.page,
   /** The last page's `nextCursor`, in place of `page`: it holds the order still as prices move. */

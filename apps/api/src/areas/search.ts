@@ -1,4 +1,5 @@
 import { seedDemoSearches } from "../demo/saved-searches";
+import { serveSearch } from "../features/search/http";
 import { repriceDaily, startIndex } from "../features/search/live-index";
 import { searchRoutes } from "../features/search/routes";
 import { alertAfterImports, alertNewMatches } from "../flows/saved-searches/alerts";
@@ -8,6 +9,7 @@ import type { Area } from "../platform/area";
 export const searchArea = {
   routes: { ...searchRoutes, ...savedSearchRoutes },
   staffRoutes: {},
+  http: serveSearch,
   jobs: [alertNewMatches],
   sweeps: [repriceDaily],
   start(ctx) {

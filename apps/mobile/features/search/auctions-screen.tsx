@@ -46,8 +46,8 @@ export function AuctionsScreen(): ReactNode {
         <SearchBox {...control}>{filterButton}</SearchBox>
       </View>
       <UnderstoodLine understood={firstPage?.understood ?? []} />
-      <QuickChips {...control} />
-      <ActiveChips {...control} />
+      <QuickChips {...control} wrap={isGrid} />
+      <ActiveChips {...control} wrap={isGrid} />
       <StaleNotice query={results} />
       <ResultsBar {...control} total={firstPage?.total} />
     </>

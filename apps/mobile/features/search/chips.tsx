@@ -23,8 +23,27 @@ export function panelFilters(search: SearchControl["search"]): FilterName[] {
   );
 }
 
+/** On a phone a line scrolls sideways, which keeps the first lot in view. */
+function ChipLine({ wrap, children }: { wrap?: boolean; children: ReactNode }): ReactNode {
+  if (wrap) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 grow-0"
+    >
+      <View className="flex-row gap-2 px-4">{children}</View>
+    </ScrollView>
+  );
+}
+
 /** One tap each for what matters in Georgia. A chip that is on says what it means. */
-export function QuickChips({ search, onChange }: SearchControl): ReactNode {
+export function QuickChips({
+  search,
+  onChange,
+  wrap,
+}: SearchControl & { wrap: boolean }): ReactNode {
   const { t } = useLocale();
   const customs = useRates().data?.customs;
   const meanings = {
@@ -35,24 +54,17 @@ export function QuickChips({ search, onChange }: SearchControl): ReactNode {
   const chosen = QUICK_FILTERS.filter(({ param }) => search[param]);
   return (
     <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-4 grow-0"
-      >
-        <View className="flex-row gap-2 px-4">
-          {QUICK_FILTERS.map(({ name, param, icon }) => (
-            <Chip
-              key={name}
-              icon={icon}
-              label={t(`search.quick.${name}`)}
-              selected={Boolean(search[param])}
-              onPress={() => onChange({ ...search, [param]: !search[param] })}
-            />
-          ))}
-        </View>
-      </ScrollView>
+      <ChipLine wrap={wrap}>
+        {QUICK_FILTERS.map(({ name, param, icon }) => (
+          <Chip
+            key={name}
+            icon={icon}
+            label={t(`search.quick.${name}`)}
+            selected={Boolean(search[param])}
+            onPress={() => onChange({ ...search, [param]: !search[param] })}
+          />
+        ))}
+      </ChipLine>
       {customs && chosen.length > 0 && (
         <Text variant="caption" className="px-1">
           {chosen.map(({ name }) => t(`search.quickHint.${name}`, meanings)).join(" ")}
@@ -62,7 +74,11 @@ export function QuickChips({ search, onChange }: SearchControl): ReactNode {
   );
 }
 
-export function ActiveChips({ search, onChange }: SearchControl): ReactNode {
+export function ActiveChips({
+  search,
+  onChange,
+  wrap,
+}: SearchControl & { wrap: boolean }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const chips = panelFilters(search).flatMap((name) =>
@@ -76,7 +92,7 @@ export function ActiveChips({ search, onChange }: SearchControl): ReactNode {
   );
   if (chips.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <ChipLine wrap={wrap}>
       {chips.map(({ key, text, rest }) => (
         <Chip
           key={key}
@@ -95,6 +111,6 @@ export function ActiveChips({ search, onChange }: SearchControl): ReactNode {
           onPress={() => onChange(withoutFilters(search))}
         />
       )}
-    </View>
+    </ChipLine>
   );
 }

@@ -53,7 +53,7 @@ export const LotCard = memo(function LotCard({ lot }: { lot: Lot }): ReactNode {
           </View>
           <View className="flex-row flex-wrap gap-x-4 gap-y-1">
             <Detail icon="calendar-outline" text={summary.sale} />
-            <Detail icon="location-outline" text={lot.usState} />
+            <Detail icon="location-outline" text={summary.place} />
           </View>
           <View className="flex-row flex-wrap gap-1.5 pt-1">
             <Badge text={summary.title} tone={titleTone(lot)} />

@@ -14,6 +14,7 @@ export interface LotSummary {
   damage: string;
   title: string;
   sale: string;
+  place: string;
   /** How the lot ended, if it has. */
   ending: string | null;
   /** All of it and the prices, for a screen reader. */
@@ -34,6 +35,7 @@ export function useLotSummary(lot: Lot): LotSummary {
     damage: t(`lot.damage.${lot.damage}`),
     title: t(`lot.titleType.${lot.titleType}`),
     sale: lot.saleAt ? format.dayTime(lot.saleAt) : t("lot.noSaleDate"),
+    place: t(`lot.state.${lot.usState}`),
     ending: hasEnded(lot, now)
       ? t(`lot.status.${lot.status === "listed" ? "closed" : lot.status}`)
       : null,

@@ -12,6 +12,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { linkTo, type SearchControl } from "./address";
+import { useKeptPlace } from "./kept-place";
 import { CompactLot, LotCard } from "./lot-card";
 import { NoResults } from "./no-results";
 import { usePreferences } from "./preferences";
@@ -66,6 +67,7 @@ export function ResultList({
   const fullWidth = cn(column, "px-4");
 
   const address = linkTo(control.search);
+  const notePlace = useKeptPlace(list, address);
   useEffect(() => {
     if (address) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [address]);
@@ -100,7 +102,10 @@ export function ResultList({
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={isPulling}
         onRefresh={pull}
-        onScroll={({ nativeEvent }) => setIsFarDown(nativeEvent.contentOffset.y > FAR_DOWN)}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          setIsFarDown(contentOffset.y > FAR_DOWN);
+          notePlace(contentOffset.y);
+        }}
         onEndReached={loadMore}
         onEndReachedThreshold={2}
         ListHeaderComponent={<View className={cn(column, "gap-1 pb-1")}>{header}</View>}

@@ -77,7 +77,7 @@ class LiveIndex {
   }
 
   private async readAll(): Promise<void> {
-    for await (const lots of readEveryLot(this.ctx)) await this.put(lots);
+    await readEveryLot(this.ctx, (lots) => this.put(lots));
   }
 
   private async readChanged(): Promise<void> {

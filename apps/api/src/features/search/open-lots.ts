@@ -1,6 +1,5 @@
-import type { Counts } from "@car-auction/contract/search";
-import type { Facet } from "@car-auction/rules/search";
 import type { Bitset } from "./lot-index/bitset";
+import type { FacetGroup } from "./lot-index/facet-group";
 import type { LotIndex } from "./lot-index/lot-index";
 import { UNKNOWN } from "./lot-index/number-column";
 import { inOrder } from "./lot-index/order";
@@ -9,7 +8,7 @@ import { inOrder } from "./lot-index/order";
 export interface OpenLots {
   slots: Bitset;
   /** Facet counts with no filter, worked out when first asked for. */
-  counts: Map<Facet, Counts>;
+  tallies: Map<FacetGroup, Int32Array>;
   stamp: number;
   from: number;
   until: number;
@@ -25,7 +24,7 @@ export function openLots(index: LotIndex, now: number): OpenLots {
   const past = index.numbers.saleAt.keepBetween(listed.copy(), undefined, now);
   const slots = listed.copy().drop(past);
   const until = inOrder(index, slots, "saleAt", { count: 1 })[0]?.key ?? UNKNOWN;
-  const open = { slots, counts: new Map(), stamp: index.stamp, from: now, until };
+  const open = { slots, tallies: new Map(), stamp: index.stamp, from: now, until };
   latest.set(index, open);
   return open;
 }

@@ -1,5 +1,6 @@
 import { DAY, HOUR } from "@car-auction/rules/time";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { insertLots, sampleLots } from "../../demo/sample-lots";
 import { inTransaction } from "../../platform/database/transaction";
 import { addLot } from "../../testing/lots";
 import { fundDeposit } from "../../testing/money";
@@ -12,7 +13,7 @@ let server: TestServer;
 let buyer: TestUser;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ inMemory: false });
   server.clock.set("2027-03-01T08:00:00Z");
   buyer = await server.buyer();
   await publishSampleRates(server.ctx);
@@ -53,6 +54,7 @@ describe("GET /lots", () => {
 
     expect((await search("make=Volvo&model=xc60&yearTo=&odometerMax=&sort=&query=")).total).toBe(2);
     expect((await search("make=Volvo&make=Saab")).total).toBe(3);
+    expect((await buyer.api.search.lots({ make: ["Volvo", "Saab"] })).total).toBe(3);
     const { total, facets } = await search("make=volvo,SAAB&usState=tx");
     expect(total).toBe(2);
     expect(facets).toMatchObject({ usState: { TX: 2, NJ: 1 }, source: { A: 2 } });
@@ -144,6 +146,18 @@ describe("GET /lots", () => {
     await publishSampleRates(server.ctx, { terms: { ...terms, bufferPercent: 40 } });
     expect((await search(`make=Alpina&deliveredTo=${total}`)).total).toBe(0);
     expect((await search("make=Alpina")).items[0]?.delivered).toBe((await quote()).total);
+  });
+});
+
+test("a restarted server finds the same lots", async () => {
+  await insertLots(server.ctx, sampleLots(200, server.ctx.clock.now()));
+  const { items, total, facets } = await search("make=Toyota,BMW,Skoda&sort=-delivered");
+  await server.restart();
+  expect(total).toBeGreaterThan(30);
+  expect(await search("make=Toyota,BMW,Skoda&sort=-delivered")).toMatchObject({
+    items,
+    total,
+    facets,
   });
 });
 

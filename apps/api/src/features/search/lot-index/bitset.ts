@@ -7,9 +7,7 @@ export class Bitset {
   }
 
   static of(slots: number[]): Bitset {
-    const set = new Bitset();
-    for (const slot of slots) set.add(slot);
-    return set;
+    return new Bitset().addAll(slots);
   }
 
   static union(sets: Bitset[]): Bitset {
@@ -30,6 +28,11 @@ export class Bitset {
     const at = slot >>> 5;
     if (at >= this.words.length) this.words = withRoom(this.words, at);
     this.words[at] = (this.words[at] as number) | (1 << slot);
+  }
+
+  addAll(slots: number[]): this {
+    for (let at = 0; at < slots.length; at++) this.add(slots[at] as number);
+    return this;
   }
 
   remove(slot: number): void {

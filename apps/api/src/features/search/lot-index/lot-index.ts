@@ -3,11 +3,13 @@ import type { FoundLot } from "@car-auction/contract/search";
 import { expectedArrival, isTooOldToRegister } from "@car-auction/rules/customs";
 import { deliveredPriceOf, type PricedLot } from "@car-auction/rules/pricing";
 import type { Rates } from "@car-auction/rules/rates";
+import type { Facet } from "@car-auction/rules/search";
 import { MINUTE, TBILISI_OFFSET_MINUTES } from "@car-auction/rules/time";
 import { photoPaths } from "../../lots/service";
 import type { LotRow } from "../../lots/tables";
 import { Catalogue } from "../text/catalogue";
 import { Bitset, withRoom } from "./bitset";
+import { FacetGroup, type Name } from "./facet-group";
 import { NumberColumn } from "./number-column";
 import { PastValues } from "./past-values";
 import { SetColumn, ValueColumn } from "./value-column";
@@ -37,6 +39,11 @@ export type NumberField = (typeof NUMBER_FIELDS)[number];
 const byNumberField = <Value>(create: () => Value): Record<NumberField, Value> =>
   Object.fromEntries(NUMBER_FIELDS.map((field) => [field, create()])) as Record<NumberField, Value>;
 
+/** One number for a slot's values in columns of under 256 values each. */
+function jointCode(slot: number, ...columns: ValueColumn<unknown>[]): number {
+  return columns.reduce((joint, column) => joint * 256 + column.codeAt(slot), 0);
+}
+
 const isoTime = (millis: number): string => new Date(millis).toISOString();
 
 /**
@@ -64,6 +71,12 @@ export class LotIndex {
     runCondition: new SetColumn<LotRow["runCondition"]>(),
     hasKeys: new SetColumn<LotRow["hasKeys"]>(),
   };
+  readonly facetGroups = [
+    new FacetGroup(["make", "model"]),
+    new FacetGroup(["source", "titleType", "damage"]),
+    new FacetGroup(["usState"]),
+    new FacetGroup(["vehicleType", "fuel", "drive"]),
+  ] as const;
   readonly lowExcise = new Bitset();
   readonly registrable = new Bitset();
   private readonly shown = {
@@ -88,6 +101,7 @@ export class LotIndex {
       const known = this.slotById.get(lot.id);
       const slot = known ?? this.addSlot(lot.id);
       this.putFacts(slot, lot);
+      this.putFacets(slot);
       this.putNumbers(slot, lot, known !== undefined);
       this.putPrices(slot, lot, rates, now, known !== undefined);
     }
@@ -159,7 +173,7 @@ export class LotIndex {
   private addSlot(id: string): number {
     const slot = this.ids.push(id) - 1;
     this.slotById.set(id, slot);
-    this.idHashes = withRoom(this.idHashes, slot);
+    if (slot >= this.idHashes.length) this.idHashes = withRoom(this.idHashes, slot);
     this.idHashes[slot] = crc32(id);
     return slot;
   }
@@ -190,6 +204,22 @@ export class LotIndex {
     shown.isSample.set(slot, lot.isSample);
     shown.cachedAt.set(slot, lot.cachedAt);
   }
+
+  private putFacets(slot: number): void {
+    const { source, titleType, damage, usState, vehicleType, fuel, drive } = this.sets;
+    const [vehicle, listing, place, build] = this.facetGroups;
+    vehicle.set(slot, this.catalogue.variants.get(slot).vehicleKey, this.namesOf);
+    listing.set(slot, jointCode(slot, source, titleType, damage), this.namesOf);
+    place.set(slot, usState.codeAt(slot), this.namesOf);
+    build.set(slot, jointCode(slot, vehicleType, fuel, drive), this.namesOf);
+  }
+
+  private readonly namesOf = (facet: Facet, slot: number): Name[] => {
+    if (facet === "make") return [this.catalogue.variants.get(slot).makeName];
+    if (facet === "model") return this.catalogue.variants.get(slot).modelNames;
+    const value = this.sets[facet].get(slot);
+    return value === null ? [] : [{ key: value, label: value }];
+  };
 
   private putNumbers(slot: number, lot: IndexedLot, keepPast: boolean): void {
     this.putNumber("year", slot, lot.year, keepPast);

@@ -16,7 +16,7 @@ export interface Band {
 }
 
 /**
- * One number a slot, cut into bands of about equal size. A range takes whole bands by set
+ * One whole number a slot, cut into bands of about equal size. A range takes whole bands by set
  * operations and reads values only in the two at its ends; a sort reads only the first bands.
  */
 export class NumberColumn {
@@ -57,7 +57,8 @@ export class NumberColumn {
     slots.keep(last.upTo);
     if (first.lower !== NOTHING) slots.drop(first.lower);
     if (least > first.from) this.dropOutside(slots, first, least, most);
-    if (most < Number.MAX_VALUE) this.dropOutside(slots, last, least, most);
+    if (most < Math.min(last.below - 1, Number.MAX_VALUE))
+      this.dropOutside(slots, last, least, most);
     return slots;
   }
 

@@ -3,6 +3,9 @@ import { Bitset } from "./bitset";
 import type { LotIndex, NumberField } from "./lot-index";
 import { UNKNOWN } from "./number-column";
 
+/** Up to this many, reading every match is quicker than looking through one band after another. */
+const FEW_MATCHES = 250;
+
 /** A lot's place in an order: by key, then by the hash of its id, then by its id. */
 export interface Place {
   key: number;
@@ -71,10 +74,11 @@ export function inOrder(index: LotIndex, matches: Bitset, sort: Sort, stretch: S
     )
     .map((band) => () => unmoved.slots(band.upTo, band.lower));
   parts.push(() => unmoved.slots(unmoved, bands.at(-1)?.upTo));
+  const isFew = unmoved.size() <= FEW_MATCHES;
 
   let skip = stretch.skip ?? 0;
   let shortlist: Shortlist | undefined;
-  for (const listPart of parts) {
+  for (const listPart of isFew ? [() => unmoved.slots()] : parts) {
     const slots = listPart();
     if (!shortlist && slots.length <= skip) {
       skip -= slots.length;

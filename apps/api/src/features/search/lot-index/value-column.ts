@@ -43,19 +43,6 @@ export class ValueColumn<Value> {
     }
     return counts;
   }
-
-  /** The candidates whose code is marked in `wanted`. */
-  select(candidates: Bitset, wanted: Uint8Array): Bitset {
-    const { codes } = this;
-    const slots = candidates.slots();
-    const words = new Int32Array(candidates.words.length);
-    for (let at = 0; at < slots.length; at++) {
-      const slot = slots[at] as number;
-      const bit = (wanted[codes[slot] as number] as number) << slot;
-      words[slot >>> 5] = (words[slot >>> 5] as number) | bit;
-    }
-    return new Bitset(words);
-  }
 }
 
 /** A column of few values that also keeps the set of slots holding each. */

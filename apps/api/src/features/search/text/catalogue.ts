@@ -1,5 +1,6 @@
 import { nameKey } from "@car-auction/rules/search";
-import type { Bitset } from "../lot-index/bitset";
+import { Bitset } from "../lot-index/bitset";
+import type { Name } from "../lot-index/facet-group";
 import { SetColumn, ValueColumn } from "../lot-index/value-column";
 import { Lexicon, partsOf } from "./lexicon";
 
@@ -10,12 +11,6 @@ interface Named {
   trim: string | null;
 }
 
-/** A name as it is offered in lists, with the key that its other spellings share. */
-export interface Name {
-  key: string;
-  label: string;
-}
-
 /** One spelling of one make, model and trim. */
 export interface Variant {
   make: string;
@@ -24,7 +19,9 @@ export interface Variant {
   makeName: Name;
   /** The model, then its family if it has one. */
   modelNames: Name[];
-  modelsKey: string;
+  /** The same for every trim and spelling of one make and model. */
+  vehicleKey: string;
+  slots: number[];
 }
 
 /** Only Copart names families, so the two makes that number their models get theirs by rule. */
@@ -41,8 +38,8 @@ function familyOf({ make, model, modelGroup }: Named): string | null {
 export class Catalogue {
   readonly variants = new ValueColumn<Variant>();
   readonly makes = new SetColumn<Name>();
-  readonly models = new ValueColumn<Name[]>();
   readonly lexicon = new Lexicon();
+  private size = 0;
   private readonly makeNames = new Map<string, Name>();
   private readonly modelNames = new Map<string, Name>();
   private readonly variantsByModel = new Map<string, number[]>();
@@ -50,9 +47,13 @@ export class Catalogue {
   set(slot: number, lot: Named): void {
     const spelling = `${lot.make}\n${lot.model}\n${lot.modelGroup}\n${lot.trim}`;
     const variant = this.variants.values[this.variants.codeOf(spelling) ?? -1] ?? this.learn(lot);
+    const earlier = slot < this.size ? this.variants.get(slot) : null;
+    if (earlier === variant) return;
+    earlier?.slots.splice(earlier.slots.indexOf(slot), 1);
+    variant.slots.push(slot);
+    this.size = Math.max(this.size, slot + 1);
     this.variants.set(slot, variant, spelling);
     this.makes.set(slot, variant.makeName, variant.makeName.key);
-    this.models.set(slot, variant.modelNames, variant.modelsKey);
   }
 
   /** The codes of the variants of these models or families. */
@@ -62,13 +63,9 @@ export class Catalogue {
 
   /** The lots of these variants. */
   lotsOf(codes: number[]): Bitset {
-    const wanted = new Uint8Array(this.variants.values.length);
-    const makeKeys = new Set<string | undefined>();
-    for (const code of codes) {
-      wanted[code] = 1;
-      makeKeys.add(this.variants.values[code]?.makeName.key);
-    }
-    return this.variants.select(this.makes.anyOf([...makeKeys]), wanted);
+    const lots = Bitset.withRoomFor(this.size);
+    for (const code of codes) lots.addAll(this.variants.values[code]?.slots ?? []);
+    return lots;
   }
 
   private learn(lot: Named): Variant {
@@ -87,8 +84,8 @@ export class Catalogue {
     }
     if (trim) this.lexicon.add(code, "trim", partsOf(trim), { key: nameKey(trim), label: trim });
 
-    const modelsKey = modelNames.map((name) => name.key).join();
-    return { make, model, trim, makeName, modelNames, modelsKey };
+    const vehicleKey = [makeName, ...modelNames].map((name) => name.key).join();
+    return { make, model, trim, makeName, modelNames, vehicleKey, slots: [] };
   }
 }
 

@@ -1,5 +1,5 @@
 import { nameKey } from "@car-auction/rules/search";
-import type { Name } from "./catalogue";
+import type { Name } from "../lot-index/facet-group";
 import { type Spelling, spellingOf } from "./spelling";
 
 export type NameKind = "make" | "model" | "trim";
