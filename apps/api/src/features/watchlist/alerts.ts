@@ -5,11 +5,10 @@ import type { Tx } from "../../platform/context";
 import type { LotChange } from "../lots/service";
 import type { LotRow } from "../lots/tables";
 import { type Notice, notify } from "../notifications/service";
-import { anyOf } from "./any-of";
 import { recheckReminders } from "./reminders";
-import { watchItems } from "./tables";
 
 type Alert = Omit<Notice, "userId">;
+type Star = { userId: string; lotId: string };
 
 const saleTime = (lot: LotRow): number => lot.saleAt?.getTime() ?? 0;
 
@@ -62,11 +61,13 @@ async function alertWatchers(tx: Tx, changes: LotChange[]): Promise<void> {
     changes.flatMap(({ before, after }) => (before ? [[after.id, { before, after }]] : [])),
   );
   if (changed.size === 0) return;
-  const { userId, lotId, targetPrice } = watchItems;
-  const watchers = await tx.db
-    .select({ userId, lotId, targetPrice })
-    .from(watchItems)
-    .where(anyOf(lotId, [...changed.keys()]));
+  // OFFSET 0 holds the planner to the index. Without fresh statistics it reads every star instead.
+  const { rows: watchers } = await tx.connection.query<Star & { targetPrice: number | null }>(
+    `SELECT user_id AS "userId", lot_id AS "lotId", target_price AS "targetPrice"
+     FROM unnest($1::text[]) AS changed(id),
+       LATERAL (SELECT * FROM watch_items WHERE lot_id = changed.id OFFSET 0) item`,
+    [[...changed.keys()]],
+  );
 
   const notices: Notice[] = [];
   const rescheduled = new Set<string>();
@@ -97,15 +98,27 @@ async function alertRelistings(tx: Tx, changes: LotChange[]): Promise<void> {
   }
   if (onSale.size === 0) return;
 
-  const { rows } = await tx.connection.query<{ userId: string; lotId: string; vin: string }>(
-    `UPDATE watch_items item SET relisted_lot_id = fresh.id
-     FROM unnest($1::text[], $2::text[]) AS fresh(vin, id)
-     JOIN lots earlier ON earlier.vin = fresh.vin AND earlier.id <> fresh.id
-     WHERE item.lot_id = earlier.id AND NOT EXISTS (
-       SELECT FROM watch_items known WHERE known.user_id = item.user_id AND known.lot_id = fresh.id
-     )
-     RETURNING item.user_id AS "userId", item.lot_id AS "lotId", fresh.vin`,
+  const { rows } = await tx.connection.query<Star & { vin: string; freshId: string }>(
+    `SELECT item.user_id AS "userId", item.lot_id AS "lotId", fresh.vin, fresh.id AS "freshId"
+     FROM unnest($1::text[], $2::text[]) AS fresh(vin, id),
+       LATERAL (SELECT id FROM lots WHERE vin = fresh.vin AND id <> fresh.id OFFSET 0) earlier,
+       LATERAL (SELECT * FROM watch_items WHERE lot_id = earlier.id OFFSET 0) item
+     WHERE NOT EXISTS (
+       SELECT FROM watch_items WHERE user_id = item.user_id AND lot_id = fresh.id OFFSET 0
+     )`,
     [[...onSale.keys()], [...onSale.values()].map((lot) => lot.id)],
+  );
+  if (rows.length === 0) return;
+  // Only ever updates. As an upsert it finds each star by its key, whatever the statistics say.
+  await tx.connection.query(
+    `INSERT INTO watch_items (user_id, lot_id, added_at, bid_when_added, relisted_lot_id)
+     SELECT item.user_id, item.lot_id, item.added_at, item.bid_when_added, star."freshId"
+     FROM json_to_recordset($1) AS star("userId" uuid, "lotId" text, "freshId" text),
+       LATERAL (
+         SELECT * FROM watch_items WHERE user_id = star."userId" AND lot_id = star."lotId" FOR UPDATE
+       ) item
+     ON CONFLICT (user_id, lot_id) DO UPDATE SET relisted_lot_id = excluded.relisted_lot_id`,
+    [JSON.stringify(rows)],
   );
   const notices = rows.flatMap(({ userId, lotId, vin }): Notice[] => {
     const lot = onSale.get(vin);
