@@ -1,5 +1,5 @@
-import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { LIMITS } from "@car-auction/rules/limits";
 import busboy from "busboy";
 import type { Hono } from "hono";
@@ -10,6 +10,14 @@ import { authorize } from "../account/guard";
 import { looksLikePdf } from "./prepare";
 import { mediaUrl, readMedia } from "./service";
 import { storeUpload } from "./uploads";
+
+/** Fast connections would otherwise deliver megabytes each in one turn of the event loop. */
+async function* inTurns(body: Request["body"]): AsyncGenerator<Uint8Array> {
+  for await (const chunk of body ?? []) {
+    yield chunk;
+    await letOthersRun();
+  }
+}
 
 /** The form's `file`. It stops one byte past the largest limit, which is enough to refuse it. */
 function receiveFile({ headers, body }: Request): Promise<Buffer> {
@@ -24,7 +32,7 @@ function receiveFile({ headers, body }: Request): Promise<Buffer> {
       file.on("data", (chunk) => name === "file" && chunks.push(chunk));
       file.on("limit", finish).on("error", reject);
     });
-    pipeline(Readable.from(body ?? []), parser).then(finish, reject);
+    pipeline(inTurns(body), parser).then(finish, reject);
   });
 }
 

@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { LIMITS } from "@car-auction/rules/limits";
 import { type MediaKind, PHOTO_SIDE, THUMBNAIL_SIDE } from "@car-auction/rules/media";
 import pLimit from "p-limit";
@@ -18,8 +19,8 @@ const HEIC_SIGNATURE = /^....ftyp(hei[cxms]|hev[cx]|m[is]f1)/s;
 // Readers accept a PDF whose markers are within this many bytes of its ends.
 const PDF_MARGIN = 1024;
 
-// Node has four worker threads, which also read files: two stay free for everything else.
-const inTurn = pLimit(2);
+// Node has four worker threads, which also read files: one stays free, and so does a core.
+const inTurn = pLimit(availableParallelism() >= 4 ? 3 : 2);
 
 const asText = (bytes: Uint8Array): string => Buffer.from(bytes).toString("latin1");
 
@@ -38,7 +39,7 @@ export function preparePdf(bytes: Uint8Array): PreparedFile {
 
 function toJpeg(picture: Sharp, side: number): Promise<Buffer> {
   return picture
-    .resize(side, side, { fit: "inside", withoutEnlargement: true })
+    .resize(side, side, { fit: "inside", withoutEnlargement: true, kernel: "cubic" })
     .flatten({ background: "white" })
     .jpeg({ quality: 82 })
     .toBuffer();
