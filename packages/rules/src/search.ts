@@ -99,6 +99,11 @@ export function toLinkParams(values: object): Record<string, string> {
   );
 }
 
+/** The app's route for a search. */
+export function searchLink(search: object): string {
+  return `/?${new URLSearchParams(toLinkParams(search))}`;
+}
+
 /** What spellings of one name share: `F-150`, `F 150` and `f150` are all `f150`. */
 export function nameKey(name: string): string {
   return name

@@ -21,10 +21,6 @@ function readSearch(params: Record<string, unknown>): Search {
   return searchSchema.parse(Object.fromEntries(readable));
 }
 
-export function linkTo(search: Search): string {
-  return `/?${new URLSearchParams(toLinkParams(search))}`;
-}
-
 /** The search lives in the route's parameters, which on the web are the address. */
 export function useSearchInAddress(): SearchControl {
   const params = JSON.stringify(useLocalSearchParams());

@@ -49,7 +49,7 @@ export function AuctionsScreen(): ReactNode {
       <QuickChips {...control} wrap={isGrid} />
       <ActiveChips {...control} wrap={isGrid} />
       <StaleNotice query={results} />
-      <ResultsBar {...control} total={firstPage?.total} />
+      <ResultsBar {...control} results={results} />
     </>
   );
 

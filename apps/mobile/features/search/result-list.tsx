@@ -1,5 +1,6 @@
 import { itemsOf, useOnline, useT } from "@car-auction/client";
 import type { FoundLot } from "@car-auction/contract/search";
+import { searchLink } from "@car-auction/rules/search";
 import {
   Button,
   cn,
@@ -11,7 +12,7 @@ import {
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
-import { linkTo, type SearchControl } from "./address";
+import type { SearchControl } from "./address";
 import { useKeptPlace } from "./kept-place";
 import { CompactLot, LotCard } from "./lot-card";
 import { NoResults } from "./no-results";
@@ -66,7 +67,7 @@ export function ResultList({
   const column = cn("w-full self-center", columns === 1 ? "max-w-column px-4" : "px-2");
   const fullWidth = cn(column, "px-4");
 
-  const address = linkTo(control.search);
+  const address = searchLink(control.search);
   const notePlace = useKeptPlace(list, address);
   useEffect(() => {
     if (address) list.current?.scrollToOffset({ offset: 0, animated: false });

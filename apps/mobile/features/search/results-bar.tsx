@@ -1,11 +1,12 @@
 import { useLocale } from "@car-auction/client";
 import type { Understood } from "@car-auction/contract/search";
 import { SORTS } from "@car-auction/rules/search";
-import { Badge, Button, IconButton, Segments, Sheet, Text } from "@car-auction/ui";
+import { Badge, Button, Icon, IconButton, Segments, Sheet, Tappable, Text } from "@car-auction/ui";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import type { SearchControl } from "./address";
 import { usePreferences } from "./preferences";
+import type { Results } from "./queries";
 import { SaveSearchButton } from "./save-search";
 import { understoodText } from "./wording";
 
@@ -58,15 +59,28 @@ function SortButton({ search, onChange }: SearchControl): ReactNode {
   );
 }
 
-export function ResultsBar({ total, ...control }: SearchControl & { total?: number }): ReactNode {
+export function ResultsBar({
+  results,
+  ...control
+}: SearchControl & { results: Results }): ReactNode {
   const { t } = useLocale();
+  const total = results.data?.pages[0]?.total;
+  const found = total === undefined ? "" : t("search.lots", { count: total });
   const asCards = usePreferences(({ layout }) => layout === "cards");
   const choose = usePreferences((preferences) => preferences.choose);
   return (
     <View className="flex-row flex-wrap items-center justify-between pl-1">
-      <Text variant="strong" aria-live="polite" className="pr-2">
-        {total === undefined ? "" : t("search.lots", { count: total })}
-      </Text>
+      <Tappable
+        label={`${t("common.refresh")}: ${found}`}
+        disabled={!found}
+        onPress={() => results.refetch()}
+        className="max-w-full flex-row items-center gap-1 pr-1"
+      >
+        <Text variant="strong" aria-live="polite" className="shrink">
+          {found}
+        </Text>
+        {found ? <Icon name="refresh-outline" size={16} color="muted" /> : null}
+      </Tappable>
       <View className="max-w-full flex-row items-center">
         <SortButton {...control} />
         <SaveSearchButton search={control.search} />

@@ -1,5 +1,6 @@
 import { useAction, useErrorText, useLocale, useOnline } from "@car-auction/client";
 import type { SavedSearch } from "@car-auction/contract/search";
+import { searchLink } from "@car-auction/rules/search";
 import {
   ActionError,
   Badge,
@@ -18,7 +19,6 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { api } from "@/lib/api";
-import { linkTo } from "./address";
 import { deviceZone, useSavedSearches } from "./queries";
 import { searchText } from "./wording";
 
@@ -51,7 +51,7 @@ function SavedSearchCard({ saved }: { saved: SavedSearch & { total: number } }):
         <Tappable
           role="link"
           label={`${name}, ${description}, ${lots}`}
-          onPress={() => router.dismissTo(linkTo(search))}
+          onPress={() => router.dismissTo(searchLink(search))}
           className="flex-1 gap-1"
         >
           <Text variant="strong">{name}</Text>

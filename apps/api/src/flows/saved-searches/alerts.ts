@@ -1,4 +1,4 @@
-import { toLinkParams } from "@car-auction/rules/search";
+import { searchLink } from "@car-auction/rules/search";
 import type { Source } from "@car-auction/rules/vocabulary";
 import { onImportFinished } from "../../features/imports/service";
 import { type Notice, notify } from "../../features/notifications/service";
@@ -16,7 +16,7 @@ function noticeOf(saved: SavedSearchRow, count: number, importId: string): Notic
     type: "savedSearch",
     notice: "newMatches",
     params: { name: saved.name, count },
-    link: `/?${new URLSearchParams(toLinkParams({ ...saved.search, sort: "-listedAt" }))}`,
+    link: searchLink({ ...saved.search, sort: "-listedAt" }),
     onceKey: `search:${saved.id}:${importId}`,
   };
 }
