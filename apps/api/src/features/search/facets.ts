@@ -16,16 +16,20 @@ function keepChosen(
   // Shifted by one, so that `NO_NAME` has a place.
   const chosen = new Uint8Array(names.length + 1);
   for (const key of keys) if (positions.has(key)) chosen[(positions.get(key) as number) + 1] = 1;
-  return tally.map((count, code) =>
-    chosen[(first[code] as number) + 1] || chosen[(second[code] as number) + 1] ? count : 0,
-  );
+  const kept = new Int32Array(tally.length);
+  for (let code = 0; code < tally.length; code++) {
+    const isChosen =
+      (chosen[(first[code] as number) + 1] as number) |
+      (chosen[(second[code] as number) + 1] as number);
+    kept[code] = (tally[code] as number) * isChosen;
+  }
+  return kept;
 }
 
 function sumByName(tally: Int32Array, { names, first, second }: Member): Int32Array {
   const sums = new Int32Array(names.length);
   for (let code = 0; code < tally.length; code++) {
     const count = tally[code] as number;
-    if (count === 0) continue;
     const own = first[code] as number;
     const family = second[code] as number;
     if (own !== NO_NAME) sums[own] = (sums[own] as number) + count;
@@ -46,37 +50,22 @@ function largest(sums: Int32Array, limit: number): number[] {
 }
 
 /** Lots by combination, under every filter from outside the group. */
-function tallies(
-  groups: FacetGroup[],
-  { open, base, byFacet }: Selection,
-): Map<FacetGroup, Int32Array> {
-  const byGroup = new Map<FacetGroup, Int32Array>();
-  let listed: { filters: string; slots: Int32Array } | undefined;
-  const isFiltered = (group: FacetGroup): number =>
-    Number(group.facets.some((facet) => byFacet.has(facet)));
+function tallyOf(group: FacetGroup, { open, base, byFacet, reading }: Selection): Int32Array {
+  const outside = [...byFacet].flatMap(([facet, { lots }]) =>
+    group.facets.includes(facet) ? [] : lots,
+  );
+  const lots = narrow(base, outside);
+  const { combinations } = group;
+  if (reading.slots || lots.size() < open.size / 2) return combinations.tally(lots);
 
-  // Groups with no filter of their own count the same lots, so they go together and share a listing.
-  for (const group of [...groups].sort((a, b) => isFiltered(a) - isFiltered(b))) {
-    const outside = [...byFacet].filter(([facet]) => !group.facets.includes(facet));
-    const isUnfiltered = base === open.slots && outside.length === 0;
-    let tally = isUnfiltered ? open.tallies.get(group) : undefined;
-    if (!tally) {
-      const filters = outside.map(([facet]) => facet).join();
-      if (listed?.filters !== filters) {
-        listed = {
-          filters,
-          slots: narrow(
-            base,
-            outside.map(([, { lots }]) => lots),
-          ).slots(),
-        };
-      }
-      tally = group.combinations.tally(listed.slots);
-    }
-    if (isUnfiltered) open.tallies.set(group, tally);
-    byGroup.set(group, tally);
-  }
-  return byGroup;
+  // Most open lots pass, so it is quicker to count the rest and take them away.
+  const everyOpen = open.tallies.get(group) ?? combinations.tally(open.slots);
+  open.tallies.set(group, everyOpen);
+  if (lots === open.slots) return everyOpen;
+  const tally = combinations.tally(open.slots.copy().drop(lots));
+  for (let code = 0; code < tally.length; code++)
+    tally[code] = (everyOpen[code] as number) - (tally[code] as number);
+  return tally;
 }
 
 /** Each facet is counted under every filter but its own, so its other values stay on offer. */
@@ -91,7 +80,9 @@ export function countFacets<Wanted extends Facet>(
   );
   const facets = {} as Record<Facet, Counts>;
 
-  for (const [{ members }, tally] of tallies(groups, selection)) {
+  for (const group of groups) {
+    const { members } = group;
+    const tally = tallyOf(group, selection);
     for (const member of members) {
       const kept = members.reduce((rest, other) => {
         const keys = other === member ? undefined : byFacet.get(other.facet)?.keys;

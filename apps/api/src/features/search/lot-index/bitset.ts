@@ -79,7 +79,7 @@ export class Bitset {
       let word = (words[at] as number) & (wanted[at] as number);
       if (word !== 0 && at < unwanted.length) word &= ~(unwanted[at] as number);
       while (word !== 0) {
-        const lowest = word & -word;
+        const lowest = word & (-word | 0);
         slots[count++] = (at << 5) + 31 - Math.clz32(lowest);
         word ^= lowest;
       }
@@ -104,7 +104,7 @@ export const NOTHING = new Bitset();
 let listing = new Int32Array(0);
 
 /** The array itself if it reaches `position`, or else a copy with room to grow. */
-export function withRoom<Numbers extends Int32Array | Float64Array | Uint8Array>(
+export function withRoom<Numbers extends Int32Array | Float64Array | Uint16Array>(
   numbers: Numbers,
   position: number,
 ): Numbers {

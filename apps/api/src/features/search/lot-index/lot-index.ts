@@ -10,6 +10,7 @@ import type { LotRow } from "../../lots/tables";
 import { Catalogue } from "../text/catalogue";
 import { Bitset, withRoom } from "./bitset";
 import { FacetGroup, type Name } from "./facet-group";
+import { isoTime } from "./iso-time";
 import { NumberColumn } from "./number-column";
 import { PastValues } from "./past-values";
 import { SetColumn, ValueColumn } from "./value-column";
@@ -39,12 +40,10 @@ export type NumberField = (typeof NUMBER_FIELDS)[number];
 const byNumberField = <Value>(create: () => Value): Record<NumberField, Value> =>
   Object.fromEntries(NUMBER_FIELDS.map((field) => [field, create()])) as Record<NumberField, Value>;
 
-/** One number for a slot's values in columns of under 256 values each. */
+/** One number for a slot's values in columns of under 64 values each. */
 function jointCode(slot: number, ...columns: ValueColumn<unknown>[]): number {
-  return columns.reduce((joint, column) => joint * 256 + column.codeAt(slot), 0);
+  return columns.reduce((joint, column) => joint * 64 + column.codeAt(slot), 0);
 }
-
-const isoTime = (millis: number): string => new Date(millis).toISOString();
 
 /**
  * Every lot, in memory, one column a field. A lot keeps its slot in the columns for good, since

@@ -3,7 +3,7 @@ import { Bitset, NOTHING, withRoom } from "./bitset";
 /** Stands for null. It passes no range and sorts last. */
 export const UNKNOWN = Number.POSITIVE_INFINITY;
 
-const BANDS = 32;
+const BANDS = 64;
 const SAMPLE_SIZE = 2048;
 
 /** The slots whose values run from `from` up to, but not including, `below`. */

@@ -3,7 +3,8 @@ import { Bitset, withRoom } from "./bitset";
 /** One value a slot, each distinct value stored once under a small number, its code. */
 export class ValueColumn<Value> {
   readonly values: Value[] = [];
-  protected codes = new Int32Array(0);
+  /** As narrow as the number of values allows, so that more of them fit in the processor's cache. */
+  protected codes: Uint16Array | Int32Array = new Uint16Array(0);
   private readonly codeByKey = new Map<unknown, number>();
 
   /** Values with one key are the same value, and the first one seen stands for them all. */
@@ -12,6 +13,7 @@ export class ValueColumn<Value> {
     if (code === undefined) {
       code = this.values.push(value) - 1;
       this.codeByKey.set(key, code);
+      if (code === 2 ** 16) this.codes = Int32Array.from(this.codes);
     }
     this.assign(slot, code);
   }
@@ -34,12 +36,15 @@ export class ValueColumn<Value> {
   }
 
   /** How many of these slots hold each code. */
-  tally(slots: Int32Array): Int32Array {
+  tally({ words }: Bitset): Int32Array {
     const { codes } = this;
     const counts = new Int32Array(this.values.length);
-    for (let at = 0; at < slots.length; at++) {
-      const code = codes[slots[at] as number] as number;
-      counts[code] = (counts[code] as number) + 1;
+    for (let at = 0; at < words.length; at++) {
+      const last = (at << 5) + 31;
+      for (let word = words[at] as number; word !== 0; word &= (word - 1) | 0) {
+        const code = codes[last - Math.clz32(word & (-word | 0))] as number;
+        counts[code] = (counts[code] as number) + 1;
+      }
     }
     return counts;
   }
