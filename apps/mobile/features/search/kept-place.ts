@@ -3,6 +3,34 @@ import { useFocusEffect, useNavigation } from "expo-router";
 import { type RefObject, useCallback, useRef } from "react";
 import { Platform } from "react-native";
 
+const STEADY_FRAMES = 5;
+const MOST_FRAMES = 120;
+
+interface Place {
+  address: string;
+  index: number;
+  /** How far that row's top was above the top of the window. */
+  viewOffset: number;
+}
+
+/** Follows the row while the list measures itself again. Returns the function that gives up. */
+function returnTo<Item>(list: RefObject<FlashListRef<Item> | null>, place: Place): () => void {
+  let frames = 0;
+  let steady = 0;
+  const follow = (): void => {
+    const view = list.current;
+    const row = view?.getLayout(place.index);
+    if (!view || !row) return;
+    const offset = view.getFirstItemOffset() + row.y + place.viewOffset;
+    const isThere = row.height > 0 && Math.abs(view.getScrollableNode().scrollTop - offset) < 2;
+    steady = isThere ? steady + 1 : 0;
+    if (!isThere) view.scrollToOffset({ offset, animated: false, skipFirstItemOffset: true });
+    if (steady < STEADY_FRAMES && ++frames < MOST_FRAMES) frame = requestAnimationFrame(follow);
+  };
+  let frame = requestAnimationFrame(follow);
+  return () => cancelAnimationFrame(frame);
+}
+
 /**
  * On the web a screen behind another has no size, so its list forgets its rows' heights and its
  * place. This returns it to the same row. Call the result with each scroll offset.
@@ -12,7 +40,7 @@ export function useKeptPlace<Item>(
   address: string,
 ): (offset: number) => void {
   const navigation = useNavigation();
-  const place = useRef<{ address: string; index: number; viewOffset: number } | null>(null);
+  const place = useRef<Place | null>(null);
 
   useFocusEffect(
     useCallback(() => {
@@ -21,13 +49,7 @@ export function useKeptPlace<Item>(
         place.current = null;
         return;
       }
-      // A frame later the list has its size again.
-      let frame = requestAnimationFrame(() => {
-        frame = requestAnimationFrame(() =>
-          list.current?.scrollToIndex({ ...kept, animated: false }),
-        );
-      });
-      return () => cancelAnimationFrame(frame);
+      return returnTo(list, kept);
     }, [list, address]),
   );
 
