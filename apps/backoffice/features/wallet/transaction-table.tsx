@@ -81,7 +81,9 @@ export function TransactionTable({ filter }: { filter: TransactionFilter }): Rea
         row.status === "pending" && mayDecide ? (
           decisions(row)
         ) : (
-          <Badge {...transactionBadge(t, row)} />
+          <View>
+            <Badge {...transactionBadge(t, row)} />
+          </View>
         ),
     },
   ];

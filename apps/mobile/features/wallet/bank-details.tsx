@@ -23,7 +23,7 @@ export function BankDetails({ reference }: { reference?: string }): ReactNode {
             <Text variant="muted">{t("wallet.bank.hint")}</Text>
           </View>
           {bank && (
-            <View className="gap-2 px-3">
+            <View className="gap-2 pr-3">
               {COPIED_FIELDS.map((name) => (
                 <CopyFact key={name} label={t(`wallet.bank.${name}`)} value={bank[name]} />
               ))}

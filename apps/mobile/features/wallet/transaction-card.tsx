@@ -68,7 +68,7 @@ export function TransactionCard({ transaction, onInvoice }: TransactionCardProps
           {notes.length > 0 && <Text variant="muted">{notes.join("\n")}</Text>}
         </View>
         {(invoiceId || receiptUrl) && (
-          <View className="flex-row flex-wrap gap-2">
+          <View className="flex-row flex-wrap gap-2 pt-1">
             {invoiceId && (
               <Button
                 small
