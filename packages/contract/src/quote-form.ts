@@ -15,8 +15,10 @@ function blankOr(read: (typed: string) => number | null, field: z.ZodType<number
 
 /** The calculator's form. Its values are also the parameters of a shared link. */
 export const quoteFormSchema = shipmentSchema.extend({
+  from: z.enum(["bid", "budget"]),
   bid: typedAmount,
   budget: typedAmount,
+  budgetFor: z.enum(["total", "withCustoms"]),
   year: blankOr(Number, modelYear),
   engineCc: blankOr(readEngineSize, engineSize),
   fuel: z.enum(FUELS),
@@ -27,8 +29,10 @@ export const quoteFormSchema = shipmentSchema.extend({
 export type QuoteForm = z.input<typeof quoteFormSchema>;
 
 const BLANK_FORM: QuoteForm = {
+  from: "bid",
   bid: "",
   budget: "",
+  budgetFor: "total",
   source: "A",
   vehicleType: "sedan",
   usState: "NJ",
@@ -88,5 +92,6 @@ export function formFromLink(
 
 /** The parameters that reopen a quote. A buyer's budget is never among them. */
 export function linkParamsFor(car: QuotedCarInput, bid: number): Record<string, string> {
-  return Object.fromEntries(Object.entries(formFor(car, bid)).filter(([, value]) => value !== ""));
+  const { from: _from, budgetFor: _budgetFor, ...form } = formFor(car, bid);
+  return Object.fromEntries(Object.entries(form).filter(([, value]) => value !== ""));
 }

@@ -44,9 +44,9 @@ export default {
   missingNext:
     "You can still bid. If you win, we add shipping to the invoice once we have its price.",
   mode: {
-    label: "What to work out",
-    bid: "From a bid",
-    budget: "From a budget",
+    label: "Start from",
+    bid: "Bid",
+    budget: "Budget",
   },
   currency: {
     label: "Currency",
@@ -59,9 +59,7 @@ export default {
     coversCustoms: "Customs must fit in it too",
     ownMax: "Your max bid on this lot",
     lowest: "The lowest bid that this lot takes",
-    state: "Ships from",
     guessed: "The type is our guess: the auction does not state it. Change it if it is wrong.",
-    year: "Year of manufacture",
     engine: "Engine, L or cm³",
     steering: "Steering",
     left: "Left",
@@ -155,10 +153,10 @@ export default {
   compare: {
     title: "Compare quotes",
     pick: "Compare",
-    pickOne: "Compare {{name}}",
     hint: "Tick two to {{most}} quotes to compare them.",
     go: "Compare ({{count}})",
     lowest: "Lowest",
     gone: "These quotes are no longer saved",
+    tooOld: "Before {{year}}",
   },
 };
