@@ -72,7 +72,7 @@ export default {
   },
   sheet: {
     load: "Load a CSV or xlsx",
-    download: "Download {{format}}",
+    download: "Download version {{id}} as {{format}}",
     loaded: "{{file}} is in your draft. Nothing changes for buyers until you publish.",
     refused: "The sheet was not loaded. Problems: {{count, integer}}.",
     problem: 'Row {{line}}, {{column}} "{{value}}": {{cause}}',
@@ -151,4 +151,5 @@ export default {
       repeatedRule: "This rule already has a row.",
     },
   },
+  toFix: "{{name}} · to fix: {{count}}",
 };

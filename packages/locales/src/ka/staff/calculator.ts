@@ -75,7 +75,7 @@ export default {
   },
   sheet: {
     load: "CSV ან xlsx ფაილის ატვირთვა",
-    download: "{{format}}-ის ჩამოტვირთვა",
+    download: "ვერსია {{id}}: ჩამოტვირთვა ({{format}})",
     loaded: "{{file}} მონახაზშია. გამოქვეყნებამდე მყიდველებისთვის არაფერი იცვლება.",
     refused: "ცხრილი არ ჩაიტვირთა. ხარვეზი: {{count, integer}}.",
     problem: "სტრიქონი {{line}}, {{column}} „{{value}}“: {{cause}}",
@@ -155,4 +155,5 @@ export default {
       repeatedRule: "ამ წესს სტრიქონი უკვე აქვს.",
     },
   },
+  toFix: "{{name}} · გასასწორებელი: {{count}}",
 } satisfies Translation<typeof en>;

@@ -75,7 +75,7 @@ export default {
   },
   sheet: {
     load: "Загрузить CSV или xlsx",
-    download: "Скачать {{format}}",
+    download: "Скачать версию {{id}} в {{format}}",
     loaded: "{{file}} загружен в черновик. До публикации для покупателей ничего не меняется.",
     refused: "Таблица не загружена. Ошибок: {{count, integer}}.",
     problem: "Строка {{line}}, {{column}} «{{value}}»: {{cause}}",
@@ -155,4 +155,5 @@ export default {
       repeatedRule: "Для этого правила уже есть строка.",
     },
   },
+  toFix: "{{name}} · исправить: {{count}}",
 } satisfies Translation<typeof en>;
