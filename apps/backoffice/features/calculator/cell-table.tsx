@@ -99,7 +99,13 @@ export function CellTable<Field extends FieldName>({
 
   return (
     <>
-      <Table label={label} columns={[...columns.map(editable), removal]} rows={shown} keyOf={(row) => row.position} empty={empty} />
+      <Table
+        label={label}
+        columns={[...columns.map(editable), removal]}
+        rows={shown}
+        keyOf={(row) => row.position}
+        empty={empty}
+      />
       <Button
         small
         variant="secondary"

@@ -32,7 +32,10 @@ export function describeChanges({ t, format }: Locale, changes: RateChanges): Ch
   };
   const route = (row: ShippingRate | null): string => {
     if (!row) return none;
-    const prices = t("staff.calculator.preview.route", { inland: price(row.inland), ocean: price(row.ocean) });
+    const prices = t("staff.calculator.preview.route", {
+      inland: price(row.inland),
+      ocean: price(row.ocean),
+    });
     return row.port ? `${prices} (${row.port})` : prices;
   };
   const rule = (value: string | number | null): string =>
@@ -62,16 +65,33 @@ export function describeChanges({ t, format }: Locale, changes: RateChanges): Ch
 }
 
 /** A few whole quotes under both rates, which show a slipped digit that a single cell may hide. */
-export function describeExamples({ t, format }: Locale, before: Rates, after: Rates, now: Date): ChangeRow[] {
+export function describeExamples(
+  { t, format }: Locale,
+  before: Rates,
+  after: Rates,
+  now: Date,
+): ChangeRow[] {
   return EXAMPLES.map(([source, bid, usState]) => {
-    const car: QuotedCar = { source, usState, vehicleType: "sedan", engineCc: 2000, year: now.getFullYear() - EXAMPLE_AGE };
+    const car: QuotedCar = {
+      source,
+      usState,
+      vehicleType: "sedan",
+      engineCc: 2000,
+      year: now.getFullYear() - EXAMPLE_AGE,
+    };
     const under = (rates: Rates): string => {
       const { total, withCustoms } = showQuote(fullQuoteFor(rates, car, bid, now), null);
       if (total === null) return t("calculator.noQuote");
-      return withCustoms === null ? format.usd(total) : t("staff.calculator.preview.withCustoms", { total, withCustoms });
+      return withCustoms === null
+        ? format.usd(total)
+        : t("staff.calculator.preview.withCustoms", { total, withCustoms });
     };
     return {
-      what: t("staff.calculator.preview.example", { auction: SOURCE_NAMES[source], bid, state: t(`lot.state.${usState}`) }),
+      what: t("staff.calculator.preview.example", {
+        auction: SOURCE_NAMES[source],
+        bid,
+        state: t(`lot.state.${usState}`),
+      }),
       before: under(before),
       after: under(after),
     };

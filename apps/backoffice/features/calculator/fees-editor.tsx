@@ -24,7 +24,14 @@ export function FeesEditor({ draft, versionId }: { draft: Draft; versionId: numb
   const nextBand = (): Cells<FeeBand> => {
     const last = fees.findLast(isShown);
     const end = last ? amountOrNull(last.bidTo) : -1;
-    return { source, part, bidFrom: end === null ? "" : String(end + 1), bidTo: "", auctionFee: "", percent: "" };
+    return {
+      source,
+      part,
+      bidFrom: end === null ? "" : String(end + 1),
+      bidTo: "",
+      auctionFee: "",
+      percent: "",
+    };
   };
 
   return (
@@ -34,10 +41,14 @@ export function FeesEditor({ draft, versionId }: { draft: Draft; versionId: numb
           label={t("staff.calculator.column.source")}
           options={SOURCES.map((value) => ({
             value,
-            label: withProblemCount(t, SOURCE_NAMES[value], faulty.filter((band) => band.source === value).length),
+            label: withProblemCount(
+              t,
+              SOURCE_NAMES[value],
+              faulty.filter((band) => band.source === value).length,
+            ),
           }))}
           value={source}
-          onChange={setSource}
+          onChange={(chosen) => setSource(chosen)}
         />
         <View className="max-w-full">
           <Segments
@@ -45,12 +56,13 @@ export function FeesEditor({ draft, versionId }: { draft: Draft; versionId: numb
             options={FEE_PARTS.map((value) => ({
               value,
               label: withProblemCount(
-t,                t(`calculator.feePart.${value}`),
+                t,
+                t(`calculator.feePart.${value}`),
                 faulty.filter((band) => band.source === source && band.part === value).length,
               ),
             }))}
             value={part}
-            onChange={setPart}
+            onChange={(chosen) => setPart(chosen)}
           />
         </View>
       </View>
@@ -64,7 +76,12 @@ t,                t(`calculator.feePart.${value}`),
         ))}
       <CellTable
         label={`${SOURCE_NAMES[source]}: ${t(`calculator.feePart.${part}`)}`}
-        columns={[{ field: "bidFrom" }, { field: "bidTo" }, { field: "auctionFee" }, { field: "percent" }]}
+        columns={[
+          { field: "bidFrom" },
+          { field: "bidTo" },
+          { field: "auctionFee" },
+          { field: "percent" },
+        ]}
         rows={fees}
         shows={isShown}
         problems={problems}

@@ -24,7 +24,11 @@ function ChangeTable({ label, rows }: { label: string; rows: ChangeRow[] }): Rea
         { title: t("staff.calculator.preview.before"), cell: (row) => row.before },
         {
           title: t("staff.calculator.preview.after"),
-          cell: (row) => <span className={row.after === row.before ? "" : "font-strong text-deep"}>{row.after}</span>,
+          cell: (row) => (
+            <span className={row.after === row.before ? "" : "font-strong text-deep"}>
+              {row.after}
+            </span>
+          ),
         },
       ]}
     />
@@ -78,7 +82,10 @@ export function Preview({ current, next, onBack, onPublished, children }: Previe
       </View>
     </>
   );
-  const [title, examples] = [t("staff.calculator.preview.title"), t("staff.calculator.preview.examples")];
+  const [title, examples] = [
+    t("staff.calculator.preview.title"),
+    t("staff.calculator.preview.examples"),
+  ];
   const changesTitle = t("staff.calculator.draft.changes", { count: changes.count });
   return (
     <Screen wide title={title} subtitle={t("staff.calculator.preview.intro")} footer={footer}>

@@ -1,5 +1,5 @@
-import type { Translate } from "@car-auction/locales";
 import { useLocale } from "@car-auction/client";
+import type { Translate } from "@car-auction/locales";
 import type { RateProblem } from "@car-auction/rules/rate-checks";
 
 export function useProblemText(): (problem: Pick<RateProblem, "reason" | "params">) => string {

@@ -23,7 +23,10 @@ export function RulesEditor({ draft, versionId }: { draft: Draft; versionId: num
 
   const renderRule = (name: RuleName): ReactNode => {
     const problem = draft.problems.find(({ table, field }) => table === "rules" && field === name);
-    const captions = { label: t(`staff.calculator.rule.${name}`), error: problem && problemText(problem) };
+    const captions = {
+      label: t(`staff.calculator.rule.${name}`),
+      error: problem && problemText(problem),
+    };
     const change = (value = ""): void => {
       const dated = name === "lariPerDollar" && { lariDate: dayAt(serverNow()) };
       draft.edit({ rules: { ...rules, ...dated, [name]: value } });

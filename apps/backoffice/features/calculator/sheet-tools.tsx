@@ -1,5 +1,9 @@
 import { errorDataOf, useAction, useLocale } from "@car-auction/client";
-import { type RateSheet, SHEET_FORMATS, type SheetProblem } from "@car-auction/contract/calculator-staff";
+import {
+  type RateSheet,
+  SHEET_FORMATS,
+  type SheetProblem,
+} from "@car-auction/contract/calculator-staff";
 import { cellsOf, type RateDraft } from "@car-auction/contract/rate-draft";
 import type { RateTable } from "@car-auction/rules/rate-checks";
 import type { FeePart } from "@car-auction/rules/rates";
@@ -24,7 +28,10 @@ function withSheet(cells: RateDraft, sheet: RateSheet): Partial<RateDraft> {
 }
 
 function download(file: File): void {
-  const link = Object.assign(document.createElement("a"), { href: URL.createObjectURL(file), download: file.name });
+  const link = Object.assign(document.createElement("a"), {
+    href: URL.createObjectURL(file),
+    download: file.name,
+  });
   link.click();
   URL.revokeObjectURL(link.href);
 }
@@ -37,7 +44,11 @@ function SheetRefusal({ error }: { error: unknown }): ReactNode {
   return (
     <Notice tone="danger" text={t("staff.calculator.sheet.refused", { count })}>
       {problems.map((problem) => (
-        <Text key={`${problem.line} ${problem.column}`} variant="muted" className="max-w-full text-danger">
+        <Text
+          key={`${problem.line} ${problem.column}`}
+          variant="muted"
+          className="max-w-full text-danger"
+        >
           {t("staff.calculator.sheet.problem", {
             line: problem.line,
             column: lookUp(`staff.calculator.column.${problem.column}`),
@@ -66,7 +77,9 @@ export function SheetTools({ table, unnamed, draft, versionId }: SheetToolsProps
       toast(t("staff.calculator.sheet.loaded", { file: file.name }));
     },
   });
-  const save = useMutation(api.staff.calculator.exportSheet.mutationOptions({ onSuccess: download }));
+  const save = useMutation(
+    api.staff.calculator.exportSheet.mutationOptions({ onSuccess: download }),
+  );
   return (
     <>
       <View className="flex-row flex-wrap gap-2">

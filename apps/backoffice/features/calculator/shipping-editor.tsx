@@ -6,13 +6,22 @@ import { CellTable } from "./cell-table";
 import { SheetTools } from "./sheet-tools";
 import type { Draft } from "./use-draft";
 
-export function ShippingEditor({ draft, versionId }: { draft: Draft; versionId: number }): ReactNode {
+export function ShippingEditor({
+  draft,
+  versionId,
+}: {
+  draft: Draft;
+  versionId: number;
+}): ReactNode {
   const t = useT();
   const { shipping } = draft.cells;
   const uncovered = US_STATES.filter(
     (state) => !shipping.some((rate) => rate.usState === state && rate.inland && rate.ocean),
   );
-  const states = US_STATES.map((value) => ({ value, label: `${value} · ${t(`lot.state.${value}`)}` }));
+  const states = US_STATES.map((value) => ({
+    value,
+    label: `${value} · ${t(`lot.state.${value}`)}`,
+  }));
   const types = [
     { value: "", label: t("staff.calculator.anyType") },
     ...VEHICLE_TYPES.map((value) => ({ value, label: t(`lot.vehicleType.${value}`) })),
@@ -36,7 +45,13 @@ export function ShippingEditor({ draft, versionId }: { draft: Draft; versionId: 
         rows={shipping}
         problems={draft.problems.filter((problem) => problem.table === "shipping")}
         empty={t("staff.calculator.noRoutes")}
-        newRow={() => ({ usState: uncovered[0] ?? US_STATES[0], vehicleType: "", port: "", inland: "", ocean: "" })}
+        newRow={() => ({
+          usState: uncovered[0] ?? US_STATES[0],
+          vehicleType: "",
+          port: "",
+          inland: "",
+          ocean: "",
+        })}
         onChange={(rows) => draft.edit({ shipping: rows })}
       />
     </>

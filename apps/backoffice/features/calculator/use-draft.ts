@@ -47,7 +47,8 @@ export function useDraft(current: RateVersion): Draft {
     problems,
     isEdited: kept !== null,
     isOutdated: basedOn !== current.id,
-    edit: (changes) => useKeptDraft.setState({ kept: { staffId, basedOn, cells: { ...cells, ...changes } } }),
+    edit: (changes) =>
+      useKeptDraft.setState({ kept: { staffId, basedOn, cells: { ...cells, ...changes } } }),
     discard() {
       useKeptDraft.setState({ kept: null });
       return () => useKeptDraft.setState({ kept });

@@ -14,9 +14,14 @@ interface VersionsProps {
 export function Versions({ currentId, onOpen }: VersionsProps): ReactNode {
   const { t, format } = useLocale();
   const versions = useInfiniteQuery(
-    api.staff.calculator.versions.infiniteOptions({ input: (page: number) => ({ page }), ...paged }),
+    api.staff.calculator.versions.infiniteOptions({
+      input: (page: number) => ({ page }),
+      ...paged,
+    }),
   );
-  const open = useMutation(api.staff.calculator.version.mutationOptions({ onSuccess: (version) => onOpen(version) }));
+  const open = useMutation(
+    api.staff.calculator.version.mutationOptions({ onSuccess: (version) => onOpen(version) }),
+  );
   return (
     <Loaded query={versions}>
       {(data) => (
@@ -29,19 +34,33 @@ export function Versions({ currentId, onOpen }: VersionsProps): ReactNode {
             empty={t("common.nothingFound")}
             columns={[
               { title: t("staff.calculator.versions.version"), cell: ({ id }) => id },
-              { title: t("staff.calculator.versions.at"), cell: ({ publishedAt }) => format.dateTime(publishedAt) },
-              { title: t("staff.calculator.versions.by"), cell: ({ publishedBy }) => publishedBy ?? t("staff.calculator.versions.shipped") },
+              {
+                title: t("staff.calculator.versions.at"),
+                cell: ({ publishedAt }) => format.dateTime(publishedAt),
+              },
+              {
+                title: t("staff.calculator.versions.by"),
+                cell: ({ publishedBy }) => publishedBy ?? t("staff.calculator.versions.shipped"),
+              },
               {
                 title: t("staff.calculator.versions.note"),
-                cell: ({ note, isSample }) => note || (isSample ? t("calculator.sampleTariff") : ""),
+                cell: ({ note, isSample }) =>
+                  note || (isSample ? t("calculator.sampleTariff") : ""),
               },
               {
                 title: t("staff.common.act"),
                 cell: ({ id }) =>
                   id === currentId ? (
-                    <Badge tone="success" text={t("staff.calculator.versions.current")} />
+                    <div className="flex">
+                      <Badge tone="success" text={t("staff.calculator.versions.current")} />
+                    </div>
                   ) : (
-                    <Button small variant="secondary" label={t("staff.calculator.versions.restore", { id })} onPress={() => open.mutate({ id })} />
+                    <Button
+                      small
+                      variant="secondary"
+                      label={t("staff.calculator.versions.restore", { id })}
+                      onPress={() => open.mutate({ id })}
+                    />
                   ),
               },
             ]}

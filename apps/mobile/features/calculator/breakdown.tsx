@@ -20,10 +20,18 @@ function CostBar({ lines }: { lines: QuoteLine[] }): ReactNode {
   const t = useT();
   const total = sumOf(lines);
   const shares = lines.map(({ key, amount }) =>
-    t("calculator.share", { name: t(`calculator.line.${key}`), percent: Math.round((amount * 100) / total) }),
+    t("calculator.share", {
+      name: t(`calculator.line.${key}`),
+      percent: Math.round((amount * 100) / total),
+    }),
   );
   return (
-    <View accessible role="img" aria-label={shares.join(", ")} className="h-[14px] flex-row gap-0.5 overflow-hidden rounded-full">
+    <View
+      accessible
+      role="img"
+      aria-label={shares.join(", ")}
+      className="h-[14px] flex-row gap-0.5 overflow-hidden rounded-full"
+    >
       {lines.map(({ key, amount }) => (
         <View key={key} className={FILLS[key]} style={{ flexGrow: amount }} />
       ))}
@@ -76,11 +84,18 @@ export function Breakdown({ calculation }: { calculation: Calculation }): ReactN
               ))}
             </View>
             <View className="gap-1 border-t border-line pt-3">
-              <Fact strong label={t("calculator.total")} value={orElse(shown.total, t("calculator.noQuote"))} />
+              <Fact
+                strong
+                label={t("calculator.total")}
+                value={orElse(shown.total, t("calculator.noQuote"))}
+              />
               {shown.withCustoms !== null && (
                 <>
                   <Fact label={t("calculator.customs.line")} value={orElse(shown.customs, "")} />
-                  <Fact label={t("calculator.withCustoms")} value={currency.write(shown.withCustoms)} />
+                  <Fact
+                    label={t("calculator.withCustoms")}
+                    value={currency.write(shown.withCustoms)}
+                  />
                 </>
               )}
             </View>

@@ -1,11 +1,11 @@
 import { useT } from "@car-auction/client";
 import { formFor, formFromLink } from "@car-auction/contract/quote-form";
+import { isOpen } from "@car-auction/rules/bid-states";
 import { lowestAllowedBid } from "@car-auction/rules/lot";
 import { QueryFallback, Screen, StaleNotice } from "@car-auction/ui";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useOwnBid } from "@/features/bids/queries";
-import { isOpen } from "@car-auction/rules/bid-states";
 import { useLot } from "@/features/lot/queries";
 import { Calculator } from "./calculator";
 import { useRates } from "./queries";

@@ -22,7 +22,13 @@ interface CalculatorProps {
   children: ReactNode;
 }
 
-export function Calculator({ rates, prefilled, lot, ownMax, children }: CalculatorProps): ReactNode {
+export function Calculator({
+  rates,
+  prefilled,
+  lot,
+  ownMax,
+  children,
+}: CalculatorProps): ReactNode {
   const t = useT();
   const calculation = useCalculation(rates, prefilled);
   return (
@@ -30,7 +36,11 @@ export function Calculator({ rates, prefilled, lot, ownMax, children }: Calculat
       title={t("calculator.title")}
       back={lot ? `/lots/${lot.id}` : "/more"}
       actions={
-        <IconButton icon="bookmarks-outline" label={t("calculator.saved.title")} href="/calculator/saved" />
+        <IconButton
+          icon="bookmarks-outline"
+          label={t("calculator.saved.title")}
+          href="/calculator/saved"
+        />
       }
       footer={<TotalBar calculation={calculation} lot={lot} />}
     >

@@ -11,7 +11,11 @@ interface ChoiceProps<Value> {
 }
 
 /** A row of pills under a label that shows. */
-export function Choice<Value extends string>({ values, nameOf, ...props }: ChoiceProps<Value>): ReactNode {
+export function Choice<Value extends string>({
+  values,
+  nameOf,
+  ...props
+}: ChoiceProps<Value>): ReactNode {
   return (
     <View>
       <Text variant="label" className="px-1">

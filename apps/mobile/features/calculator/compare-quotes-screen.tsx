@@ -3,7 +3,18 @@ import type { SavedQuote } from "@car-auction/contract/calculator";
 import type { RateVersion } from "@car-auction/contract/rates";
 import { fullQuoteFor, type ShownQuote, showQuote } from "@car-auction/rules/full-quote";
 import { LINE_KEYS } from "@car-auction/rules/pricing";
-import { Badge, Button, Card, cn, Empty, Loaded, QueryFallback, Screen, Tappable, Text } from "@car-auction/ui";
+import {
+  Badge,
+  Button,
+  Card,
+  cn,
+  Empty,
+  Loaded,
+  QueryFallback,
+  Screen,
+  Tappable,
+  Text,
+} from "@car-auction/ui";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
@@ -35,14 +46,31 @@ function Comparison({ quotes, rates }: { quotes: SavedQuote[]; rates: RateVersio
   });
   const [noQuote, notEstimated] = [t("calculator.noQuote"), t("calculator.customs.none")];
   const rows: Row[] = [
-    ...LINE_KEYS.map((key): Row => ({
-      name: t(`calculator.line.${key}`),
-      amountIn: ({ lines }) => lines.find((line) => line.key === key)?.amount ?? null,
+    ...LINE_KEYS.map(
+      (key): Row => ({
+        name: t(`calculator.line.${key}`),
+        amountIn: ({ lines }) => lines.find((line) => line.key === key)?.amount ?? null,
+        lacking: noQuote,
+      }),
+    ),
+    {
+      name: t("calculator.total"),
+      amountIn: ({ total }) => total,
       lacking: noQuote,
-    })),
-    { name: t("calculator.total"), amountIn: ({ total }) => total, lacking: noQuote, isTotal: true },
-    { name: t("calculator.customs.line"), amountIn: ({ customs }) => customs, atEdgeIn: ({ customsAtEdge }) => customsAtEdge, lacking: notEstimated },
-    { name: t("calculator.withCustoms"), amountIn: ({ withCustoms }) => withCustoms, lacking: notEstimated, isTotal: true },
+      isTotal: true,
+    },
+    {
+      name: t("calculator.customs.line"),
+      amountIn: ({ customs }) => customs,
+      atEdgeIn: ({ customsAtEdge }) => customsAtEdge,
+      lacking: notEstimated,
+    },
+    {
+      name: t("calculator.withCustoms"),
+      amountIn: ({ withCustoms }) => withCustoms,
+      lacking: notEstimated,
+      isTotal: true,
+    },
   ];
 
   const renderRow = ({ name, amountIn, atEdgeIn, lacking, isTotal }: Row): ReactNode => {
@@ -56,18 +84,38 @@ function Comparison({ quotes, rates }: { quotes: SavedQuote[]; rates: RateVersio
             const amount = amountIn(shown);
             const figure = amount === null ? lacking : currency.write(amount);
             const [edge, atEdge] = [quote.customs.edge, atEdgeIn?.(shown)];
-            const note = edge && atEdge ? t(`calculator.edgeShort.${edge.cause}`, { amount: currency.write(atEdge), age: edge.estimate.age }) : null;
+            const note =
+              edge && atEdge
+                ? t(`calculator.edgeShort.${edge.cause}`, {
+                    amount: currency.write(atEdge),
+                    age: edge.estimate.age,
+                  })
+                : null;
             const isLowest = amount === lowest;
             return (
               <View
                 key={saved.id}
                 accessible
                 role="group"
-                aria-label={[saved.name, name, figure, note, isLowest && t("calculator.compare.lowest")].filter(Boolean).join(", ")}
+                aria-label={[
+                  saved.name,
+                  name,
+                  figure,
+                  note,
+                  isLowest && t("calculator.compare.lowest"),
+                ]
+                  .filter(Boolean)
+                  .join(", ")}
                 className={COLUMN}
               >
-                <Text variant={amount === null ? "caption" : isTotal ? "strong" : "body"}>{figure}</Text>
-                {note && <Text variant="caption" className="text-warning">{note}</Text>}
+                <Text variant={amount === null ? "caption" : isTotal ? "strong" : "body"}>
+                  {figure}
+                </Text>
+                {note && (
+                  <Text variant="caption" className="text-warning">
+                    {note}
+                  </Text>
+                )}
                 {isLowest && <Badge tone="success" text={t("calculator.compare.lowest")} />}
               </View>
             );
@@ -84,12 +132,24 @@ function Comparison({ quotes, rates }: { quotes: SavedQuote[]; rates: RateVersio
           <View className="grow">
             <View className="flex-row py-3 pl-4">
               {columns.map(({ saved, quote }) => (
-                <Tappable key={saved.id} label={t("calculator.saved.open", { name: saved.name })} href={quotePath(saved)} className={COLUMN}>
+                <Tappable
+                  key={saved.id}
+                  label={t("calculator.saved.open", { name: saved.name })}
+                  href={quotePath(saved)}
+                  className={COLUMN}
+                >
                   <Text variant="label" className="text-deep">
                     {saved.name}
                   </Text>
                   <Text variant="caption">{describeShipment(t, saved.car)}</Text>
-                  {quote.tooOld && <Badge tone="warning" text={t("calculator.compare.tooOld", { year: rates.customs.oldestRegistrableYear })} />}
+                  {quote.tooOld && (
+                    <Badge
+                      tone="warning"
+                      text={t("calculator.compare.tooOld", {
+                        year: rates.customs.oldestRegistrableYear,
+                      })}
+                    />
+                  )}
                 </Tappable>
               ))}
             </View>
@@ -111,7 +171,11 @@ export function CompareQuotesScreen(): ReactNode {
   const rates = useRates();
   const saved = useSavedQuotes();
   return (
-    <Screen title={t("calculator.compare.title")} subtitle={t("calculator.saved.atToday")} back="/calculator/saved">
+    <Screen
+      title={t("calculator.compare.title")}
+      subtitle={t("calculator.saved.atToday")}
+      back="/calculator/saved"
+    >
       <Loaded query={saved}>
         {({ items }) => {
           const quotes = items.filter((quote) => ids.includes(quote.id)).slice(0, MOST_COMPARED);

@@ -53,7 +53,11 @@ function CarFields({ calculation }: { calculation: Calculation }): ReactNode {
   );
 }
 
-function formulas(t: Translate, { rates: { customs }, car }: Calculation, age: number): { excise?: string; duty: string } {
+function formulas(
+  t: Translate,
+  { rates: { customs }, car }: Calculation,
+  age: number,
+): { excise?: string; duty: string } {
   if (car.fuel === "electric") return { duty: t("calculator.customs.electric") };
   const perCc = (rate: number): string => t("calculator.customs.perCc", { cc: car.engineCc, rate });
   const terms = exciseTerms(customs, car, age);
@@ -66,11 +70,20 @@ function formulas(t: Translate, { rates: { customs }, car }: Calculation, age: n
           times: customs.rightHandMultiplier,
         })
       : base,
-    duty: t("calculator.customs.byAge", { base: perCc(customs.dutyPerCc), percent: customs.dutyPercentPerYear }),
+    duty: t("calculator.customs.byAge", {
+      base: perCc(customs.dutyPerCc),
+      percent: customs.dutyPercentPerYear,
+    }),
   };
 }
 
-function Estimate({ calculation, estimate }: { calculation: Calculation; estimate: CustomsEstimate }): ReactNode {
+function Estimate({
+  calculation,
+  estimate,
+}: {
+  calculation: Calculation;
+  estimate: CustomsEstimate;
+}): ReactNode {
   const { t, format } = useLocale();
   const { rates, car, quote } = calculation;
   const { lari } = rates;

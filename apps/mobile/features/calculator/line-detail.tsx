@@ -12,7 +12,11 @@ function nameBand(t: Translate, { part, bidFrom: from, bidTo: to, percent }: Fee
   const band =
     from === 0 && to === null
       ? name
-      : t(to === null ? "calculator.detail.lastBand" : "calculator.detail.band", { part: name, from, to });
+      : t(to === null ? "calculator.detail.lastBand" : "calculator.detail.band", {
+          part: name,
+          from,
+          to,
+        });
   return percent > 0 ? t("calculator.detail.percent", { band, percent }) : band;
 }
 
@@ -26,7 +30,11 @@ export function LineDetail({ line, calculation: { rates, car, bid } }: LineDetai
   const { t, format } = useLocale();
   if (line === "auctionFee") {
     return feeBandsFor(rates, car.source, bid ?? 0).map((band) => (
-      <Fact key={band.part} label={nameBand(t, band)} value={format.usd(feeInBand(band, bid ?? 0))} />
+      <Fact
+        key={band.part}
+        label={nameBand(t, band)}
+        value={format.usd(feeInBand(band, bid ?? 0))}
+      />
     ));
   }
   const route = shippingRateFor(rates, car.usState, car.vehicleType);

@@ -31,7 +31,10 @@ export function QuoteActions({ calculation, lot }: QuoteActionsProps): ReactNode
     onSuccess() {
       setNaming(false);
       toast(t("calculator.saved.done"), {
-        action: { label: t("calculator.saved.view"), onPress: () => router.navigate("/calculator/saved") },
+        action: {
+          label: t("calculator.saved.view"),
+          onPress: () => router.navigate("/calculator/saved"),
+        },
       });
     },
   });
@@ -49,7 +52,12 @@ export function QuoteActions({ calculation, lot }: QuoteActionsProps): ReactNode
 
   return (
     <View className="gap-2">
-      <Button variant="secondary" icon="bookmark-outline" label={t("calculator.saved.save")} onPress={askName} />
+      <Button
+        variant="secondary"
+        icon="bookmark-outline"
+        label={t("calculator.saved.save")}
+        onPress={askName}
+      />
       <View className="flex-row flex-wrap gap-2">
         <Button
           small

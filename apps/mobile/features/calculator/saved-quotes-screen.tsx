@@ -2,7 +2,17 @@ import { useAction, useErrorText, useLocale, useNow, useOnline } from "@car-auct
 import type { SavedQuote } from "@car-auction/contract/calculator";
 import type { RateVersion } from "@car-auction/contract/rates";
 import { fullQuoteFor, showQuote } from "@car-auction/rules/full-quote";
-import { Button, Card, Checkbox, Empty, IconButton, ListScreen, Tappable, Text, toast } from "@car-auction/ui";
+import {
+  Button,
+  Card,
+  Checkbox,
+  Empty,
+  IconButton,
+  ListScreen,
+  Tappable,
+  Text,
+  toast,
+} from "@car-auction/ui";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { api } from "@/lib/api";
@@ -21,7 +31,11 @@ function QuoteSummary({ saved, rates }: { saved: SavedQuote; rates: RateVersion 
   const figure = total === null ? t("calculator.noQuote") : currency.write(total);
   const facts = `${describeShipment(t, saved.car)} · ${t("calculator.line.bid")} ${format.usd(saved.bid)}`;
   return (
-    <Tappable label={`${saved.name}, ${figure}, ${facts}`} href={quotePath(saved)} className="gap-1">
+    <Tappable
+      label={`${saved.name}, ${figure}, ${facts}`}
+      href={quotePath(saved)}
+      className="gap-1"
+    >
       <Text variant="strong">{saved.name}</Text>
       <Text variant="muted">{facts}</Text>
       <View className="flex-row flex-wrap items-baseline gap-x-3">
@@ -50,8 +64,14 @@ function useRemoveQuote(): (quote: SavedQuote) => void {
   const restore = useAction(api.calculator.save, { onError });
   const remove = useAction(api.calculator.remove, { onError });
   return ({ id, name, lotId, bid, car }) => {
-    const undo = { label: t("common.undo"), onPress: () => restore.mutate({ name, lotId, bid, car }) };
-    remove.mutate({ id }, { onSuccess: () => toast(t("calculator.saved.removed"), { action: undo }) });
+    const undo = {
+      label: t("common.undo"),
+      onPress: () => restore.mutate({ name, lotId, bid, car }),
+    };
+    remove.mutate(
+      { id },
+      { onSuccess: () => toast(t("calculator.saved.removed"), { action: undo }) },
+    );
   };
 }
 
@@ -82,7 +102,9 @@ export function SavedQuotesScreen(): ReactNode {
                 label={t("calculator.compare.pick")}
                 checked={picked.includes(quote.id)}
                 disabled={picked.length >= MOST_COMPARED && !picked.includes(quote.id)}
-                onChange={(on) => setTicked(on ? [...picked, quote.id] : picked.filter((id) => id !== quote.id))}
+                onChange={(on) =>
+                  setTicked(on ? [...picked, quote.id] : picked.filter((id) => id !== quote.id))
+                }
               />
             </View>
             <IconButton
@@ -96,7 +118,11 @@ export function SavedQuotesScreen(): ReactNode {
         </Card>
       )}
       empty={
-        <Empty icon="bookmarks-outline" title={t("calculator.saved.emptyTitle")} text={t("calculator.saved.emptyText")}>
+        <Empty
+          icon="bookmarks-outline"
+          title={t("calculator.saved.emptyTitle")}
+          text={t("calculator.saved.emptyText")}
+        >
           <Button label={t("calculator.saved.openCalculator")} href="/calculator" />
         </Empty>
       }

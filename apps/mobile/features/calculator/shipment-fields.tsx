@@ -14,8 +14,8 @@ interface ShipmentFieldsProps {
 
 export function ShipmentFields({ calculation: { car, set }, lot }: ShipmentFieldsProps): ReactNode {
   const t = useT();
-  const states = US_STATES.map((value) => ({ value, label: t(`lot.state.${value}`) })).sort((a, b) =>
-    a.label < b.label ? -1 : 1,
+  const states = US_STATES.map((value) => ({ value, label: t(`lot.state.${value}`) })).sort(
+    (a, b) => (a.label < b.label ? -1 : 1),
   );
   const ofLot = lot && describeShipment(t, lot);
   return (

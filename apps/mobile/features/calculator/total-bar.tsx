@@ -20,7 +20,11 @@ export function TotalBar({ calculation, lot }: TotalBarProps): ReactNode {
   const online = useOnline();
   const now = useNow();
   const { bid, shown, quote, currency } = calculation;
-  const total = quote.missing ? t("calculator.noQuote") : bid === null ? "—" : currency.write(shown.total ?? 0);
+  const total = quote.missing
+    ? t("calculator.noQuote")
+    : bid === null
+      ? "—"
+      : currency.write(shown.total ?? 0);
   const withCustoms = [shown.withCustoms, shown.withCustomsAtEdge]
     .filter((amount) => amount !== null)
     .sort((a, b) => a - b)
@@ -32,7 +36,11 @@ export function TotalBar({ calculation, lot }: TotalBarProps): ReactNode {
         <Text variant="caption" maxFontSizeMultiplier={LARGEST_SCALE}>
           {t("calculator.total")}
         </Text>
-        <Text variant="strong" className="text-2xl leading-8 text-deep" maxFontSizeMultiplier={LARGEST_SCALE}>
+        <Text
+          variant="strong"
+          className="text-2xl leading-8 text-deep"
+          maxFontSizeMultiplier={LARGEST_SCALE}
+        >
           {total}
         </Text>
         {bid !== null && withCustoms.length > 0 && (

@@ -53,7 +53,10 @@ export function useCalculation(rates: RateVersion, prefilled: QuoteForm): Calcul
   const coversCustoms = values.budgetFor === "withCustoms";
   const budget =
     values.from === "budget" && amount !== null
-      ? { amount, answer: bidForBudget(rates, car, { amount, lari: currency.lari, coversCustoms }, now) }
+      ? {
+          amount,
+          answer: bidForBudget(rates, car, { amount, lari: currency.lari, coversCustoms }, now),
+        }
       : null;
   const bid = budget ? ("bid" in budget.answer ? budget.answer.bid : null) : amount;
   const quote = fullQuoteFor(rates, car, bid ?? 0, now);

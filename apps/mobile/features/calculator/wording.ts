@@ -1,7 +1,7 @@
 import type { RateVersion } from "@car-auction/contract/rates";
-import type { LariRate } from "@car-auction/rules/rates";
 import type { Translate } from "@car-auction/locales";
 import type { MissingRate, Shipment } from "@car-auction/rules/pricing";
+import type { LariRate } from "@car-auction/rules/rates";
 import { SOURCE_NAMES } from "@car-auction/rules/vocabulary";
 
 export function noQuoteReason(t: Translate, missing: MissingRate, car: Shipment): string {
