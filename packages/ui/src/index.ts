@@ -20,7 +20,13 @@ export { MissingPage } from "./missing-page";
 export { Pulse } from "./motion";
 export { ActionError, Notice, OfflineNotice } from "./notice";
 export { CopyFact, Fact, MenuRow } from "./rows";
-export { BottomClearance, Screen, ScreenHeader, useBottomClearance } from "./screen";
+export {
+  BottomClearance,
+  Screen,
+  ScreenHeader,
+  useBottomClearance,
+  usePullToRefresh,
+} from "./screen";
 export { Select } from "./select";
 export { Sheet, SheetBanner } from "./sheet";
 export { Empty, Loaded, QueryFallback, Spinner, StaleNotice } from "./states";

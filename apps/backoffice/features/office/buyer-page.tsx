@@ -5,6 +5,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { BuyerMoney } from "@/features/wallet/buyer-money";
 import { api } from "@/lib/api";
 import { ActionLog } from "./action-log";
 
@@ -36,6 +37,7 @@ export function BuyerPage(): ReactNode {
                 />
               ))}
             </View>
+            <BuyerMoney buyerId={id} />
             <Section title={t("staff.common.pages.log")}>
               <ActionLog buyerId={id} />
             </Section>

@@ -21,6 +21,7 @@ import { View } from "react-native";
 import { BidAction } from "@/features/bids/bid-action";
 import { DeliveredPrice } from "@/features/calculator/delivered-price";
 import { LotFindings } from "@/features/reports/lot-findings";
+import { SimilarLots } from "@/features/search/similar-lots";
 import { WatchStar } from "@/features/watchlist/watch-star";
 import { serverUrl } from "@/lib/origin";
 import { shareText } from "@/lib/share";
@@ -118,6 +119,7 @@ export function LotScreen(): ReactNode {
             <LotCondition lot={lot} />
             <LotSpecs lot={lot} />
             <LotRecalls lotId={lot.id} />
+            <SimilarLots lot={lot} />
           </>
         )}
       </Loaded>
