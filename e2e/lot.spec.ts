@@ -34,9 +34,7 @@ test("a lot that does not exist says so, and a server error offers a retry", asy
   const page = await openApp(await server.buyer(), "/lots/A-1");
   await expect(shown(page, "There is no such lot.")).toBeVisible();
 
-  await page.route(`**/api/lots/${lot.id}`, (route) =>
-    route.fulfill({ status: 502, body: "Bad gateway" }),
-  );
+  await page.route("**/api/**", (route) => route.fulfill({ status: 502, body: "Bad gateway" }));
   await page.goto(`/lots/${lot.id}`);
   await expect(shown(page, "Could not load this")).toBeVisible();
   await page.unrouteAll();

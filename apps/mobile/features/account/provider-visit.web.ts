@@ -6,27 +6,20 @@ export const returnAddress = (): string => "/";
 
 /** Leaves the page. The answer arrives through {@link takeReturnedAnswer} when it loads again. */
 export async function visitProvider(url: string, codeVerifier: string): Promise<null> {
-  sessionStorage.setItem(
-    ATTEMPT_KEY,
-    JSON.stringify({ codeVerifier, from: location.pathname + location.search }),
-  );
+  sessionStorage.setItem(ATTEMPT_KEY, JSON.stringify({ codeVerifier, from: location.href }));
   location.assign(url);
   return null;
 }
 
-// Read before the router starts, which then sees the address that the visitor first asked for.
-let returned = ((): ProviderAnswer | null => {
-  const answer = new URLSearchParams(location.search).get("answer");
-  const attempt = sessionStorage.getItem(ATTEMPT_KEY);
-  if (!answer || !attempt) return null;
-  sessionStorage.removeItem(ATTEMPT_KEY);
-  const { codeVerifier, from } = JSON.parse(attempt);
-  history.replaceState(null, "", from);
-  return { answer, codeVerifier };
-})();
-
 export function takeReturnedAnswer(): ProviderAnswer | null {
-  const taken = returned;
-  returned = null;
-  return taken;
+  const attempt = JSON.parse(sessionStorage.getItem(ATTEMPT_KEY) ?? "null");
+  const answer = new URLSearchParams(location.search).get("answer");
+  if (attempt && answer) {
+    // First go back to the address that the visitor asked for, and finish there.
+    sessionStorage.setItem(ATTEMPT_KEY, JSON.stringify({ ...attempt, answer }));
+    location.replace(attempt.from);
+    return null;
+  }
+  sessionStorage.removeItem(ATTEMPT_KEY);
+  return attempt?.answer ? { answer: attempt.answer, codeVerifier: attempt.codeVerifier } : null;
 }
