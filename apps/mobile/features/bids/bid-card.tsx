@@ -8,6 +8,7 @@ import { Button, Card, Countdown, Text } from "@car-auction/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { LotRow } from "@/features/lot/lot-row";
+import { WatchStar } from "@/features/watchlist/watch-star";
 import { BidBadges, BidRemark } from "./bid-remarks";
 import { openBidSheet } from "./bid-sheet-store";
 import { CounterOffer } from "./counter-offer";
@@ -67,7 +68,11 @@ export function BidCard({ bid }: { bid: ListedBid }): ReactNode {
         : "lot.field.currentBid";
   return (
     <Card>
-      <LotRow lot={lot} detail={lot.saleAt ? format.dayTime(lot.saleAt) : t("lot.noSaleDate")} />
+      <LotRow
+        lot={lot}
+        trailing={<WatchStar lot={lot} variant="plain" />}
+        detail={lot.saleAt ? format.dayTime(lot.saleAt) : t("lot.noSaleDate")}
+      />
       <BidBadges bid={bid} />
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
         <Figure label={t("bids.yourMax")} value={format.usd(bid.maxAmount)} />

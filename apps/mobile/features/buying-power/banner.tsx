@@ -2,7 +2,7 @@ import { useOnline, useT } from "@car-auction/client";
 import type { BuyingPower } from "@car-auction/contract/buying-power";
 import type { Translate } from "@car-auction/locales";
 import { DEPOSIT_MULTIPLE, shownBuyingPower } from "@car-auction/rules/buying-power";
-import { announceToReader, Button, cn, Icon, Pulse, Tappable, Text } from "@car-auction/ui";
+import { announceToReader, cn, Icon, Pulse, Tappable, Text } from "@car-auction/ui";
 import { type ReactNode, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { useBuyingPower } from "./queries";
@@ -10,11 +10,17 @@ import { useBuyingPower } from "./queries";
 /** The banner is always on screen, so it must not crowd out the rest at the largest text size. */
 const MAX_TEXT_SCALE = 1.5;
 
-function remarkOn({ pause, buyingPower, pendingTopUps }: BuyingPower, t: Translate): string | null {
+function remarkOn(power: BuyingPower, t: Translate): string {
+  const { pause, balance, buyingPower, pendingTopUps } = power;
   if (pause) return t(`buyingPower.pause.${pause}.short`);
   if (buyingPower < 0) return t("buyingPower.uncoveredShort");
-  if (pendingTopUps === 0) return null;
-  return t("buyingPower.pendingShort", { amount: pendingTopUps * DEPOSIT_MULTIPLE });
+  return [
+    balance === 0 && t("buyingPower.topUpToBid"),
+    pendingTopUps > 0 &&
+      t("buyingPower.pendingShort", { amount: pendingTopUps * DEPOSIT_MULTIPLE }),
+  ]
+    .filter(Boolean)
+    .join(" · ");
 }
 
 function useBannerText(): { amount: number | undefined; headline: string; remark: string | null } {
@@ -67,36 +73,19 @@ function PinnedBanner(): ReactNode {
     spoken.current = amount;
   }, [amount, headline]);
 
-  const needsDeposit = power?.balance === 0 && !power.pause;
+  const hasNoSumYet =
+    power?.balance === 0 && power.held + power.pendingTopUps === 0 && !power.pause;
+  const icon = power?.pause ? "pause-circle-outline" : "chevron-forward-outline";
   return (
-    <View className="flex-row flex-wrap items-center justify-end rounded-3xl bg-primary">
-      <Tappable
-        href="/max-bid"
-        label={[headline, remark].filter(Boolean).join(". ")}
-        accessibilityHint={t("buyingPower.opensSum")}
-        className={cn(
-          "max-w-full grow flex-row items-center justify-between gap-2 pl-4",
-          needsDeposit ? "basis-[9rem] pr-1" : "pr-3",
-        )}
-      >
-        <BannerText className="text-on-primary" />
-        {!needsDeposit && (
-          <Icon
-            name={power?.pause ? "pause-circle-outline" : "chevron-forward-outline"}
-            color="on-primary"
-          />
-        )}
-      </Tappable>
-      {needsDeposit && (
-        <Button
-          small
-          variant="inverse"
-          className="m-1"
-          href="/top-up"
-          label={t("buyingPower.topUpToBid")}
-        />
-      )}
-    </View>
+    <Tappable
+      href={hasNoSumYet ? "/top-up" : "/max-bid"}
+      label={[headline, remark].filter(Boolean).join(". ")}
+      accessibilityHint={hasNoSumYet ? undefined : t("buyingPower.opensSum")}
+      className="flex-row items-center justify-between gap-2 rounded-3xl bg-primary pl-4 pr-3"
+    >
+      <BannerText className="text-on-primary" />
+      <Icon name={hasNoSumYet ? "add-circle-outline" : icon} size={24} color="on-primary" />
+    </Tappable>
   );
 }
 

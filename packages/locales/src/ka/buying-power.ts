@@ -5,7 +5,7 @@ export default {
   headline: "თქვენი მაქს. ბიდი: {{amount, usd}}",
   headlineUnknown: "თქვენი მაქს. ბიდი: …",
   opensSum: "აჩვენებს, როგორ ითვლება",
-  topUpToBid: "შეავსეთ ბალანსი",
+  topUpToBid: "ბიდის დასადებად შეავსეთ ბალანსი",
   topUp: "ბალანსის შევსება",
   topUpAmount: "შევსება: {{amount, usd}}",
   lastRight: "ბოლოს განახლდა: {{at, dayTime}}",

@@ -5,7 +5,7 @@ export default {
   headline: "Ваша макс. ставка: {{amount, usd}}",
   headlineUnknown: "Ваша макс. ставка: …",
   opensSum: "Показывает, как она рассчитана",
-  topUpToBid: "Пополните баланс",
+  topUpToBid: "Пополните баланс для ставок",
   topUp: "Пополнить баланс",
   topUpAmount: "Пополнить на {{amount, usd}}",
   lastRight: "Обновлено: {{at, dayTime}}",

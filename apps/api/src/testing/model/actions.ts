@@ -158,7 +158,7 @@ export const ACTIONS: Record<string, [number, (world: World) => Promise<unknown>
   reverseMistake: [2, (world) => reverse(world, "mistake", ["won", "lost", "counter_pending"])],
   reverseDefault: [1, (world) => reverse(world, "default", ["won"])],
   wait: [
-    2,
+    4,
     async (world) => {
       world.server.clock.advance(world.pick([2 * HOUR, DAY, 6 * DAY]));
       await world.server.settle();
@@ -210,7 +210,7 @@ export const ACTIONS: Record<string, [number, (world: World) => Promise<unknown>
     },
   ],
   chargeOverdue: [
-    3,
+    8,
     async (world) => {
       const { id, userId, total, paidAmount } = world.pick(
         world.invoices.filter(({ status }) => status === "overdue"),
