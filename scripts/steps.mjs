@@ -4,6 +4,7 @@ import { createHash } from "node:crypto";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import { delimiter, join } from "node:path";
 import { findBrowser } from "./browser.mjs";
+import { precompress } from "./precompress.mjs";
 
 export const root = join(import.meta.dirname, "..");
 
@@ -59,6 +60,7 @@ export function turbo(title, ...tasks) {
 
 export function build() {
   turbo("Building the server, website and back office (a few minutes the first time)", "build");
+  for (const app of ["mobile", "backoffice"]) precompress(join(root, "apps", app, "dist"));
 }
 
 export function installDebianPackages(...names) {

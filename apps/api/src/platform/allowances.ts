@@ -9,23 +9,24 @@ export interface Allowance {
   key: string;
   limit: number;
   windowMillis: number;
+  uses?: number;
 }
 
-/** Counts one use, across all servers. Returns when to come back if the limit is passed. */
+/** Counts uses, across all servers. Returns when to come back if the limit is passed. */
 export async function spendAllowance(
   ctx: Context,
-  { key, limit, windowMillis }: Allowance,
+  { key, limit, windowMillis, uses = 1 }: Allowance,
 ): Promise<Date | null> {
   const now = ctx.clock.now();
   const lapsed = sql`${allowances.resetsAt} <= ${now}`;
   const row = only(
     await ctx.db
       .insert(allowances)
-      .values({ key, used: 1, resetsAt: after(now, windowMillis) })
+      .values({ key, used: uses, resetsAt: after(now, windowMillis) })
       .onConflictDoUpdate({
         target: allowances.key,
         set: {
-          used: sql`case when ${lapsed} then 1 else ${allowances.used} + 1 end`,
+          used: sql`case when ${lapsed} then 0 else ${allowances.used} end + excluded.used`,
           resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${allowances.resetsAt} end`,
         },
       })

@@ -18,6 +18,17 @@ const settingsSchema = z.object({
     .transform((path) => resolve(path)),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+  TRUSTED_PROXIES: list
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "not an address or range")))
+    .default([]),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).max(1e9).default(3000),
+  METRICS_TOKEN: z.string().min(16).optional(),
+
+  // Files in an S3-compatible store
+  S3_BUCKET_URL: httpUrl.optional(),
+  S3_REGION: z.string().default("us-east-1"),
+  S3_ACCESS_KEY_ID: optional,
+  S3_SECRET_ACCESS_KEY: optional,
 
   // Mail
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
@@ -50,6 +61,7 @@ export type Config = z.infer<typeof settingsSchema> & { mode: Mode };
 
 const REQUIRED_IN_LIVE = ["PUBLIC_URL", "DATA_DIR", "SMTP_URL", "MAIL_FROM"];
 const SET_TOGETHER = [
+  ["S3_BUCKET_URL", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"],
   ["OIDC_ISSUER", "OIDC_CLIENT_ID"],
   ["APNS_KEY_FILE", "APNS_KEY_ID", "APNS_TEAM_ID", "APNS_TOPIC"],
 ];

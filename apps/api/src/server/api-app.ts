@@ -1,14 +1,16 @@
 import { contract } from "@car-auction/contract";
 import { LIMITS } from "@car-auction/rules/limits";
-import { getConnInfo } from "@hono/node-server/conninfo";
 import { OpenAPIGenerator } from "@orpc/openapi";
 import { OpenAPIHandler } from "@orpc/openapi/fetch";
 import { ZodToJsonSchemaConverter } from "@orpc/zod/zod4";
 import { Hono, type MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
+import proxyAddress from "proxy-addr";
 import { areas, router } from "../areas";
 import type { Context } from "../platform/context";
-import { type Refusal, refusal, toRefusal } from "../platform/errors";
+import { type Refusal, refusal } from "../platform/errors";
+import type { RequestContext } from "../platform/rpc";
+import { answerErrors, answerFor, nodeSideOf } from "./answers";
 
 const MULTIPART_OVERHEAD = 64 * 1024;
 
@@ -35,28 +37,24 @@ function describeApi(): Promise<object> {
 
 /** Everything under `/api`. */
 export function createApiApp(ctx: Context): Hono {
-  const answerFor = (err: unknown): Refusal => {
-    const answer = toRefusal(err);
-    if (answer.status >= 500) ctx.log.error({ err }, "request failed");
-    return answer;
-  };
-  const handler = new OpenAPIHandler(router, {
-    interceptors: [
-      ({ next }) =>
-        next().catch((error) => {
-          throw answerFor(error);
-        }),
-    ],
-  });
+  const handler = new OpenAPIHandler<RequestContext & { answerFor(error: unknown): Refusal }>(
+    router,
+    {
+      interceptors: [
+        ({ next, context }) =>
+          next().catch((error) => {
+            throw context.answerFor(error);
+          }),
+      ],
+    },
+  );
+  const isProxy = proxyAddress.compile(ctx.config.TRUSTED_PROXIES);
   const limitJson = limitBodyTo(LIMITS.jsonBytes);
   const limitUpload = limitBodyTo(LIMITS.pdfBytes + MULTIPART_OVERHEAD);
   let document: Promise<object> | undefined;
 
   const app = new Hono();
-  app.onError((error) => {
-    const answer = answerFor(error);
-    return Response.json(answer.toJSON(), { status: answer.status });
-  });
+  app.onError(answerErrors(ctx));
   app.get("/openapi.json", async (c) => {
     document ??= describeApi();
     return c.json(await document);
@@ -74,7 +72,8 @@ export function createApiApp(ctx: Context): Hono {
         ctx,
         headers: c.req.raw.headers,
         replyHeaders,
-        clientAddress: getConnInfo(c).remote.address ?? "",
+        clientAddress: proxyAddress(nodeSideOf(c).incoming, isProxy) ?? "",
+        answerFor: (error) => answerFor(ctx, c, error),
       },
     });
     if (!response) throw refusal("NOT_FOUND");

@@ -10,7 +10,8 @@ import { hearOtherServers } from "../platform/channels";
 import { type Clock, systemClock } from "../platform/clock";
 import type { Config } from "../platform/config";
 import type { Context } from "../platform/context";
-import { migrateDatabase, openDatabase } from "../platform/database/open";
+import { migrateDatabase } from "../platform/database/migrations";
+import { openDatabase } from "../platform/database/open";
 import { only, ormOn } from "../platform/database/orm";
 import { inTransaction } from "../platform/database/transaction";
 import { claimInstallation } from "../platform/installation";
@@ -51,6 +52,8 @@ async function listen(ctx: Context): Promise<number> {
   const http = createAdaptorServer({ fetch: createApp(ctx).fetch }) as Server;
   // A 500 MB lot file on a slow line outlasts the default of five minutes.
   http.requestTimeout = 30 * MINUTE;
+  // Longer than a proxy keeps an idle connection, so that it never reuses one being closed.
+  http.keepAliveTimeout = 75 * SECOND;
   await once(http.listen(PORT, HOST), "listening").catch((error) => {
     throw new StartupError(`Cannot listen on ${HOST}:${PORT} (${error.code}). Set another PORT.`);
   });

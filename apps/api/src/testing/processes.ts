@@ -30,6 +30,7 @@ export function liveSettings(dataDir: string, mailbox: Awaited<ReturnType<typeof
     PUBLIC_URL: "http://127.0.0.1",
     PORT: "0",
     LOG_LEVEL: "warn",
+    REQUESTS_PER_MINUTE: "1000000",
   };
 }
 

@@ -40,7 +40,7 @@ function movableClock() {
   };
 }
 
-async function createDatabase(serverUrl: string) {
+export async function createDatabase(serverUrl: string) {
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   const run = async (statement: string) => {
     const client = new pg.Client(serverUrl);
@@ -82,6 +82,8 @@ export async function startTestServer({
         DATA_DIR: dataDir,
         DATABASE_URL: database?.url,
         LOG_LEVEL: process.env.LOG_LEVEL ?? "error",
+        // One account in a benchmark stands for a crowd.
+        REQUESTS_PER_MINUTE: "1000000",
         ...env,
       }),
       { clock, inMemory: true, sweeps: false, ...options },

@@ -1,13 +1,10 @@
 import { SECOND } from "@car-auction/rules/time";
-import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import type { Config } from "../config";
+import { rootCause } from "../errors";
 import type { Logger } from "../log";
-import { paths } from "../paths";
+import { StartupError } from "../startup-error";
 import { startEmbeddedDatabase } from "./embedded";
-import { ormOn } from "./orm";
-
-const MIGRATION_LOCK = 1;
 
 export interface Database {
   pool: pg.Pool;
@@ -31,23 +28,14 @@ export async function openDatabase(
   pool.on("error", noteLoss);
   pool.on("connect", (connection) => connection.on("error", noteLoss));
 
-  return {
-    pool,
-    async close() {
-      await pool.end();
-      await embedded?.close();
-    },
+  const close = async (): Promise<void> => {
+    await pool.end();
+    await embedded?.close();
   };
-}
-
-/** Several servers may start at once, so one migrates while the others wait. */
-export async function migrateDatabase(pool: pg.Pool): Promise<void> {
-  const connection = await pool.connect();
-  try {
-    await connection.query("SELECT pg_advisory_lock($1)", [MIGRATION_LOCK]);
-    await migrate(ormOn(connection), { migrationsFolder: paths.migrations });
-  } finally {
-    await connection.query("SELECT pg_advisory_unlock($1)", [MIGRATION_LOCK]);
-    connection.release();
-  }
+  await pool.query("SELECT 1").catch(async (error) => {
+    await close();
+    const { message, code } = rootCause(error);
+    throw new StartupError(`Cannot open the database (${message || code}). Check DATABASE_URL.`);
+  });
+  return { pool, close };
 }
