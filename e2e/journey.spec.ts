@@ -117,7 +117,7 @@ test("the main job: import, sign up, top up, bid, be outbid, raise and win", asy
     await follow(page, "Open the car");
     await expect(page.getByRole("list", { name: "Timeline" })).toContainText("Won");
     await follow(page, /INV-\d+/);
-    await expect(shown(page, /^Winning bid\$3,800$|^Bid\$3,800$/)).toBeVisible();
+    await expect(shown(page, /^Winning price\$3,800$/)).toBeVisible();
     await expect(shown(page, "Your max bid: $5,000")).toBeVisible();
   });
 });
