@@ -47,3 +47,7 @@ jest.mock("expo-notifications", () => {
     addNotificationResponseReceivedListener: jest.fn(subscription),
   };
 });
+jest.mock("expo-image-picker", () => {
+  const refused = async () => ({ granted: false, canAskAgain: false });
+  return { requestCameraPermissionsAsync: refused, requestMediaLibraryPermissionsAsync: refused };
+});

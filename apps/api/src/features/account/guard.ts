@@ -6,6 +6,9 @@ import { api } from "../../platform/rpc";
 import { readToken } from "./credentials";
 import { findSession, type Session } from "./sessions";
 
+export { isBackOffice } from "./credentials";
+export { accountChanged } from "./sessions";
+
 export interface Access {
   staff: boolean;
   role?: StaffRole;

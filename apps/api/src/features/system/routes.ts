@@ -4,9 +4,7 @@ import { changeChannel, EVERYONE, STAFF } from "../../platform/changes";
 import { onMissedMessages } from "../../platform/channels";
 import { perServer } from "../../platform/context";
 import { api } from "../../platform/rpc";
-import { isBackOffice } from "../account/credentials";
-import { authorize, signedIn } from "../account/guard";
-import { accountChanged } from "../account/sessions";
+import { accountChanged, authorize, isBackOffice, signedIn } from "../account/guard";
 
 const HEARTBEAT = 20 * SECOND;
 
