@@ -137,3 +137,25 @@ test("a refund is limited to the free deposit, and a rejection gives its reason"
   await press(office, "Reject");
   await expect(shown(page, "Reason: The account is closed")).toBeVisible();
 });
+
+test("staff adjust a deposit and pause a buyer from the buyer's page", async ({
+  server,
+  openOffice,
+}) => {
+  const buyer = await server.buyer();
+  await fundDeposit(server.ctx, buyer.id, 1000);
+  const office = await openOffice(await server.staff(), `/buyers/${buyer.id}`);
+  await press(office, "Adjust deposit");
+  await office.getByRole("radio", { name: "Take off" }).click();
+  await office.getByLabel("Amount, USD").fill("250");
+  await office.getByLabel("Reason").fill("Entered twice");
+  await press(office, "Confirm");
+  await expect(shown(office, /^Deposit\$750$/)).toBeVisible();
+
+  await press(office, "Pause bidding");
+  await office.getByLabel("Reason").fill("Checking an ID");
+  await press(office, "Pause bidding");
+  await expect(shown(office, "Bidding is paused: Checking an ID")).toBeVisible();
+  await press(office, "Lift the pause");
+  await expect.poll(async () => (await buyer.api.buyingPower.get()).pause).toBeNull();
+});
