@@ -92,7 +92,7 @@ test("it starts from the buyer's max, and a budget's bid opens the bid sheet", a
   await page.getByLabel("What you can spend").fill("$5,040");
   await expect(shown(page, "$17 of your budget is left over.")).toBeVisible();
   await button(page, "Bid this amount").click();
-  await expect(page.getByRole("dialog").getByRole("textbox")).toHaveValue(/^2,?000$/);
+  await expect(page.getByRole("dialog").getByRole("textbox")).toHaveValue("$2,000");
 });
 
 test("quotes are saved, compared, and shared as text whose link reopens them", async ({
