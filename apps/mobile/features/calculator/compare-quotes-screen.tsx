@@ -17,7 +17,7 @@ import {
 } from "@car-auction/ui";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { RateNotes } from "./breakdown";
 import { CurrencySwitch, useCurrency } from "./currency";
 import { useRates, useSavedQuotes } from "./queries";
@@ -39,6 +39,8 @@ interface Row {
 function Comparison({ quotes, rates }: { quotes: SavedQuote[]; rates: RateVersion }): ReactNode {
   const t = useT();
   const now = useNow();
+  // On phones a rem does not follow the text size.
+  const columnWidth = { minWidth: 100 * useWindowDimensions().fontScale };
   const currency = useCurrency(rates);
   const columns = quotes.map((saved) => {
     const quote = fullQuoteFor(rates, saved.car, saved.bid, now);
@@ -107,6 +109,7 @@ function Comparison({ quotes, rates }: { quotes: SavedQuote[]; rates: RateVersio
                   .filter(Boolean)
                   .join(", ")}
                 className={COLUMN}
+                style={columnWidth}
               >
                 <Text variant={amount === null ? "caption" : isTotal ? "strong" : "body"}>
                   {figure}
@@ -137,6 +140,7 @@ function Comparison({ quotes, rates }: { quotes: SavedQuote[]; rates: RateVersio
                   label={t("calculator.saved.open", { name: saved.name })}
                   href={quotePath(saved)}
                   className={COLUMN}
+                  style={columnWidth}
                 >
                   <Text variant="label" className="text-deep">
                     {saved.name}

@@ -12,7 +12,10 @@ interface TotalBarProps {
   lot: Lot | undefined;
 }
 
+// Pinned text stops growing, or it would cover the form. The breakdown repeats it at full size.
 const LARGEST_SCALE = 1.4;
+const SMALL = "web:text-[length:min(0.75rem,16px)] web:leading-normal";
+const LARGE = "text-2xl leading-8 text-deep web:text-[length:min(1.5rem,32px)] web:leading-snug";
 
 /** Keeps the total in view whichever field is being changed. */
 export function TotalBar({ calculation, lot }: TotalBarProps): ReactNode {
@@ -33,18 +36,14 @@ export function TotalBar({ calculation, lot }: TotalBarProps): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
       <View accessible role="status" aria-live="polite" className="max-w-full">
-        <Text variant="caption" maxFontSizeMultiplier={LARGEST_SCALE}>
+        <Text variant="caption" className={SMALL} maxFontSizeMultiplier={LARGEST_SCALE}>
           {t("calculator.total")}
         </Text>
-        <Text
-          variant="strong"
-          className="text-2xl leading-8 text-deep"
-          maxFontSizeMultiplier={LARGEST_SCALE}
-        >
+        <Text variant="strong" className={LARGE} maxFontSizeMultiplier={LARGEST_SCALE}>
           {total}
         </Text>
         {bid !== null && withCustoms.length > 0 && (
-          <Text variant="caption" maxFontSizeMultiplier={LARGEST_SCALE}>
+          <Text variant="caption" className={SMALL} maxFontSizeMultiplier={LARGEST_SCALE}>
             {t("calculator.withCustomsShort", { amount: withCustoms.join("–") })}
           </Text>
         )}

@@ -153,7 +153,7 @@ export default {
   compare: {
     title: "Compare quotes",
     pick: "Compare",
-    hint: "Tick two to {{most}} quotes to compare them.",
+    hint: "Tick 2 to {{most}} quotes to compare them.",
     go: "Compare ({{count}})",
     lowest: "Lowest",
     gone: "These quotes are no longer saved",
