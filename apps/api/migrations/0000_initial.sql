@@ -569,13 +569,14 @@ CREATE INDEX "users_staff" ON "users" USING btree ("email") WHERE cardinality("u
 CREATE INDEX "staff_actions_buyer_id_id_index" ON "staff_actions" USING btree ("buyer_id","id");--> statement-breakpoint
 CREATE INDEX "staff_actions_staff_id_id_index" ON "staff_actions" USING btree ("staff_id","id");--> statement-breakpoint
 CREATE INDEX "bids_user_id_status_updated_at_index" ON "bids" USING btree ("user_id","status","updated_at");--> statement-breakpoint
+CREATE INDEX "bids_user_id_updated_at_index" ON "bids" USING btree ("user_id","updated_at");--> statement-breakpoint
 CREATE INDEX "bids_lot_id_index" ON "bids" USING btree ("lot_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bids_one_open" ON "bids" USING btree ("user_id","lot_id") WHERE (bids.status in ('active_winning', 'outbid', 'counter_pending'));--> statement-breakpoint
 CREATE UNIQUE INDEX "bids_one_winner" ON "bids" USING btree ("lot_id") WHERE status = 'won';--> statement-breakpoint
 CREATE INDEX "bids_open_by_lot" ON "bids" USING btree ("lot_id") WHERE (bids.status in ('active_winning', 'outbid', 'counter_pending'));--> statement-breakpoint
 CREATE INDEX "bids_queued" ON "bids" USING btree ("queued_at") WHERE queued_at is not null;--> statement-breakpoint
 CREATE INDEX "bids_awaiting" ON "bids" USING btree ("counter_deadline") WHERE status = 'counter_pending';--> statement-breakpoint
-CREATE INDEX "hold_changes_user_id_id_index" ON "hold_changes" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "hold_changes_user_id_at_id_index" ON "hold_changes" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE INDEX "sale_results_lot_id_id_index" ON "sale_results" USING btree ("lot_id","id");--> statement-breakpoint
 CREATE INDEX "saved_quotes_user_id_created_at_index" ON "saved_quotes" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "car_documents_car_id_media_id_index" ON "car_documents" USING btree ("car_id","media_id");--> statement-breakpoint
@@ -613,9 +614,9 @@ CREATE INDEX "invoices_user_id_sequence_index" ON "invoices" USING btree ("user_
 CREATE INDEX "invoices_car_id_index" ON "invoices" USING btree ("car_id");--> statement-breakpoint
 CREATE INDEX "invoices_status_due_at_index" ON "invoices" USING btree ("status","due_at");--> statement-breakpoint
 CREATE INDEX "invoices_unpaid" ON "invoices" USING btree ("user_id") WHERE "invoices"."status" in ('open', 'overdue');--> statement-breakpoint
-CREATE INDEX "ledger_entries_user_id_id_index" ON "ledger_entries" USING btree ("user_id","id");--> statement-breakpoint
-CREATE INDEX "transactions_user_id_sequence_index" ON "transactions" USING btree ("user_id","sequence");--> statement-breakpoint
-CREATE INDEX "transactions_user_id_type_sequence_index" ON "transactions" USING btree ("user_id","type","sequence");--> statement-breakpoint
+CREATE INDEX "ledger_entries_user_id_at_id_index" ON "ledger_entries" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE INDEX "transactions_user_id_created_at_sequence_index" ON "transactions" USING btree ("user_id","created_at","sequence");--> statement-breakpoint
+CREATE INDEX "transactions_user_id_type_created_at_sequence_index" ON "transactions" USING btree ("user_id","type","created_at","sequence");--> statement-breakpoint
 CREATE INDEX "transactions_status_type_sequence_index" ON "transactions" USING btree ("status","type","sequence");--> statement-breakpoint
 CREATE INDEX "transactions_invoice_id_index" ON "transactions" USING btree ("invoice_id");--> statement-breakpoint
 CREATE INDEX "transactions_reference_index" ON "transactions" USING btree ("reference");--> statement-breakpoint

@@ -84,6 +84,7 @@ export const bids = pgTable(
   },
   (table) => [
     index().on(table.userId, table.status, table.updatedAt),
+    index().on(table.userId, table.updatedAt),
     index().on(table.lotId),
     uniqueIndex("bids_one_open").on(table.userId, table.lotId).where(bidIsOpen),
     uniqueIndex("bids_one_winner").on(table.lotId).where(sql`status = 'won'`),
@@ -106,7 +107,7 @@ export const holdChanges = pgTable(
     amount: integer().notNull(),
     at: instant().notNull(),
   },
-  (table) => [index().on(table.userId, table.id)],
+  (table) => [index().on(table.userId, table.at, table.id)],
 );
 
 /** What staff were already mailed about. */

@@ -100,8 +100,8 @@ export const transactions = pgTable(
     decidedAt: instant(),
   },
   (table) => [
-    index().on(table.userId, table.sequence),
-    index().on(table.userId, table.type, table.sequence),
+    index().on(table.userId, table.createdAt, table.sequence),
+    index().on(table.userId, table.type, table.createdAt, table.sequence),
     index().on(table.status, table.type, table.sequence),
     index().on(table.invoiceId),
     index().on(table.reference),
@@ -126,6 +126,6 @@ export const ledgerEntries = pgTable(
     balanceAfter: integer().notNull(),
     at: instant().notNull(),
   },
-  (table) => [index().on(table.userId, table.id)],
+  (table) => [index().on(table.userId, table.at, table.id)],
 );
 export type LedgerEntryRow = typeof ledgerEntries.$inferSelect;

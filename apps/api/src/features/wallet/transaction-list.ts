@@ -23,12 +23,20 @@ interface TransactionPage {
   hasMore: boolean;
 }
 
+interface ListOptions {
+  page?: number;
+  oldestFirst?: boolean;
+  userId?: string;
+}
+
 /** With the fields for staff, which a buyer's route drops through its output schema. */
 export async function listTransactions(
   ctx: Context,
   where: SQL | undefined,
-  { page = 1, oldestFirst = false } = {},
+  { page = 1, oldestFirst = false, userId }: ListOptions = {},
 ): Promise<TransactionPage> {
+  // One buyer's rows go by time: by sequence alone, the planner walks back through everyone's.
+  const order = userId ? [transactions.createdAt, transactions.sequence] : [transactions.sequence];
   const { items, hasMore } = await readPage(
     ctx.db
       .select({
@@ -39,8 +47,8 @@ export async function listTransactions(
       .from(transactions)
       .innerJoin(users, eq(users.id, transactions.userId))
       .leftJoin(ledgerEntries, eq(ledgerEntries.transactionId, transactions.id))
-      .where(where)
-      .orderBy(oldestFirst ? transactions.sequence : desc(transactions.sequence)),
+      .where(and(userId ? eq(transactions.userId, userId) : undefined, where))
+      .orderBy(...order.map((column) => (oldestFirst ? column : desc(column)))),
     page,
   );
   return {
@@ -61,8 +69,7 @@ export function listHistory(
   userId: string,
   { filter, page }: { filter: HistoryFilter; page: number },
 ): Promise<TransactionPage> {
-  const where = and(eq(transactions.userId, userId), HISTORY_CONDITIONS[filter]);
-  return listTransactions(ctx, where, { page });
+  return listTransactions(ctx, HISTORY_CONDITIONS[filter], { page, userId });
 }
 
 export async function readTransaction(ctx: Context, id: string): Promise<Transaction> {

@@ -19,7 +19,7 @@ async function bidSteps(ctx: Context, userId: string, limit: number): Promise<St
     .from(holdChanges)
     .innerJoin(lots, eq(lots.id, holdChanges.lotId))
     .where(eq(holdChanges.userId, userId))
-    .orderBy(desc(holdChanges.id))
+    .orderBy(desc(holdChanges.at), desc(holdChanges.id))
     .limit(limit);
   return rows.map(({ change, lot }) => ({
     id: `bid-${change.id}`,
@@ -36,7 +36,7 @@ async function depositSteps(ctx: Context, userId: string, limit: number): Promis
     .from(ledgerEntries)
     .innerJoin(transactions, eq(transactions.id, ledgerEntries.transactionId))
     .where(eq(ledgerEntries.userId, userId))
-    .orderBy(desc(ledgerEntries.id))
+    .orderBy(desc(ledgerEntries.at), desc(ledgerEntries.id))
     .limit(limit);
   return rows.map(({ entry, cause }) => ({
     id: `deposit-${entry.id}`,

@@ -22,13 +22,16 @@ export const walletStaffRoutes = {
     const where = and(
       status && eq(transactions.status, status),
       type && eq(transactions.type, type),
-      buyerId ? eq(transactions.userId, buyerId) : undefined,
       invoiceId ? eq(transactions.invoiceId, invoiceId) : undefined,
       reference
         ? or(eq(transactions.reference, reference), eq(transactions.bankReference, reference))
         : undefined,
     );
-    return listTransactions(ctx, where, { page, oldestFirst: status === "pending" });
+    return listTransactions(ctx, where, {
+      page,
+      oldestFirst: status === "pending",
+      userId: buyerId,
+    });
   }),
 
   confirmTopUp: routes.confirmTopUp.handler(({ context: { ctx, user }, input }) =>
