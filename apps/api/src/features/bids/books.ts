@@ -1,6 +1,6 @@
 import type { HoldCause } from "@car-auction/contract/buying-power";
 import { type EndReason, heldBy, isOpen, withStandings } from "@car-auction/rules/bid-states";
-import { getTableColumns, sql } from "drizzle-orm";
+import { getTableColumns } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import { announce, STAFF } from "../../platform/changes";
 import type { Tx } from "../../platform/context";
@@ -9,15 +9,20 @@ import type { LotRow } from "../lots/tables";
 import { notify } from "../notifications/service";
 import { noticesFor } from "./notices";
 import type { Book } from "./reading";
-import { type BidRow, bids, holdChanges } from "./tables";
+import { type BidRow, bids } from "./tables";
 
-const ROWS_PER_STATEMENT = 1000;
-const EVERY_COLUMN = Object.fromEntries(
-  Object.keys(getTableColumns(bids)).map((name) => [
-    name,
-    sql.raw(`excluded.${toSnakeCase(name)}`),
-  ]),
+const COLUMNS = Object.keys(getTableColumns(bids)).map(
+  (field) => [field, toSnakeCase(field)] as const,
 );
+
+// One statement with the rows as JSON: a parameter per value is slow when a change ends many bids.
+const WRITE_MOVES = `
+  WITH saved AS (
+    INSERT INTO bids SELECT * FROM json_populate_recordset(NULL::bids, $1)
+    ON CONFLICT (id) DO UPDATE SET ${COLUMNS.map(([, name]) => `${name} = excluded.${name}`).join(", ")})
+  INSERT INTO hold_changes (user_id, lot_id, cause, amount, at)
+  SELECT * FROM json_to_recordset($2)
+    AS given("userId" uuid, "lotId" text, cause text, amount integer, at timestamptz)`;
 
 export interface BidMove {
   lot: LotRow;
@@ -59,11 +64,9 @@ function holdCauseOf({ before, after }: BidMove): HoldCause {
 }
 
 async function writeMoves(tx: Tx, moves: BidMove[]): Promise<void> {
-  await tx.db
-    .insert(bids)
-    .values(moves.map(({ after }) => after))
-    .onConflictDoUpdate({ target: bids.id, set: EVERY_COLUMN });
-
+  const rows = moves.map(({ after }) =>
+    Object.fromEntries(COLUMNS.map(([field, name]) => [name, after[field as keyof BidRow]])),
+  );
   const holds = moves
     .map((move) => ({
       userId: move.after.userId,
@@ -73,7 +76,7 @@ async function writeMoves(tx: Tx, moves: BidMove[]): Promise<void> {
       at: move.after.updatedAt,
     }))
     .filter(({ amount }) => amount !== 0);
-  if (holds.length > 0) await tx.db.insert(holdChanges).values(holds);
+  await tx.connection.query(WRITE_MOVES, [JSON.stringify(rows), JSON.stringify(holds)]);
   await notify(tx, moves.flatMap(noticesFor));
 }
 
@@ -84,9 +87,7 @@ async function writeMoves(tx: Tx, moves: BidMove[]): Promise<void> {
 export async function saveBooks(tx: Tx, changes: BookChange[]): Promise<BidRow[]> {
   const now = tx.clock.now();
   const moves = changes.flatMap((change) => movesOf(change, now));
-  for (let start = 0; start < moves.length; start += ROWS_PER_STATEMENT) {
-    await writeMoves(tx, moves.slice(start, start + ROWS_PER_STATEMENT));
-  }
+  if (moves.length > 0) await writeMoves(tx, moves);
   announceBids(
     tx,
     moves.map(({ after }) => after.userId),
