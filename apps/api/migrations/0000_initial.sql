@@ -40,7 +40,7 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
-CREATE TABLE "appearances" (
+CREATE TABLE "past_appearances" (
 	"vin" text NOT NULL,
 	"lot_id" text NOT NULL,
 	"listed_at" timestamp (3) with time zone NOT NULL,
@@ -62,7 +62,7 @@ CREATE TABLE "appearances" (
 	"us_state" text NOT NULL,
 	"city" text,
 	"is_sample" boolean NOT NULL,
-	CONSTRAINT "appearances_vin_lot_id_listed_at_pk" PRIMARY KEY("vin","lot_id","listed_at")
+	CONSTRAINT "past_appearances_vin_lot_id_listed_at_pk" PRIMARY KEY("vin","lot_id","listed_at")
 );
 --> statement-breakpoint
 CREATE TABLE "staff_actions" (
@@ -624,6 +624,8 @@ CREATE INDEX "transactions_pending" ON "transactions" USING btree ("user_id") WH
 CREATE INDEX "reminder_checks_check_at_index" ON "reminder_checks" USING btree ("check_at");--> statement-breakpoint
 CREATE INDEX "watch_items_lot_id_index" ON "watch_items" USING btree ("lot_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE VIEW "public"."appearances" AS (SELECT vin, lot_id, listed_at, source, lot_number, year, make, model, sale_at, current_bid, status, odometer, odometer_brand, damage, secondary_damage, title_type, title_flags, run_condition, us_state, city, is_sample FROM past_appearances
+    UNION ALL SELECT vin, id, listed_at, source, lot_number, year, make, model, sale_at, current_bid, status, odometer, odometer_brand, damage, secondary_damage, title_type, title_flags, run_condition, us_state, city, is_sample FROM lots WHERE vin IS NOT NULL);--> statement-breakpoint
 CREATE FUNCTION refuse_ledger_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
 	RAISE EXCEPTION 'The ledger is append-only: correct a mistake with a new entry';

@@ -1,5 +1,5 @@
 import { serveCommands } from "../cli/command-routes";
-import { keepAppearancesCurrent } from "../features/appearances/service";
+import { keepPastAppearances } from "../features/appearances/service";
 import { fetchFeeds } from "../features/imports/feeds";
 import { finishBatchOnStop, resumeImports } from "../features/imports/publisher";
 import { importStaffRoutes } from "../features/imports/routes";
@@ -16,7 +16,7 @@ export const importsArea = {
   },
   sweeps: [resumeImports, fetchFeeds, tidyImports],
   start(ctx) {
-    keepAppearancesCurrent(ctx);
+    keepPastAppearances(ctx);
     finishBatchOnStop(ctx);
   },
 } satisfies Area;

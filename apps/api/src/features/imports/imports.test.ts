@@ -206,6 +206,16 @@ test("a reused lot number starts afresh, unless the earlier car has bids", async
   expect(await lot(32)).toMatchObject({ model: "CR-V" });
 });
 
+test("a watched lot's number is not given to another car", async () => {
+  await file(33, { [SALE_DATE]: inDays(3) });
+  const buyer = await server.buyer();
+  await buyer.api.watchlist.star({ lotId: "A-33" });
+  expect(await file(33, { VIN: "1FTEW1EP5KF000003", Make: "FORD" })).toMatchObject({
+    skipped: [{ code: "numberTaken" }],
+  });
+  expect((await buyer.api.watchlist.list()).items).toMatchObject([{ lot: { vin: vinOf(33) } }]);
+});
+
 test("a corrected VIN takes its appearance along", async () => {
   await file(35, { VIN: vinOf(36) });
   await file(35);

@@ -1,11 +1,12 @@
 import { lotIdOf, lotName } from "@car-auction/rules/lot";
 import type { Source } from "@car-auction/rules/vocabulary";
-import { and, type Column, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import type { Tx } from "../../platform/context";
-import { insertRows, upsertRows } from "../../platform/database/bulk";
+import { anyOf, insertRows, upsertRows } from "../../platform/database/bulk";
 import { bids } from "../bids/tables";
 import { announceLots, type LotChange, reactToLotChanges } from "../lots/service";
 import { type LotRow, lots } from "../lots/tables";
+import { watchItems } from "../watchlist/tables";
 import { type FileMoment, isAnotherCar, isOutdated, mergeLot, newLot, toListingRow } from "./merge";
 import type { SkippedRow } from "./reading/stage";
 import type { StagedLot } from "./reading/staged-file";
@@ -17,21 +18,12 @@ export interface BatchResult {
   skipped: SkippedRow[];
 }
 
-// One parameter, where `inArray` would send one for each value.
-const isAmong = (column: Column, values: string[]): SQL =>
-  sql`${column} = any(${sql.param(values)})`;
-
 const theseListings = (source: Source, lotNumbers: string[]): SQL | undefined =>
-  and(eq(listings.source, source), isAmong(listings.lotNumber, lotNumbers));
+  and(eq(listings.source, source), anyOf(listings.lotNumber, lotNumbers));
 
 function lockLots(tx: Tx, source: Source, lotNumbers: string[]): Promise<LotRow[]> {
   const ids = lotNumbers.map((lotNumber) => lotIdOf(source, lotNumber));
-  return tx.db
-    .select()
-    .from(lots)
-    .where(isAmong(lots.id, ids))
-    .orderBy(lots.id)
-    .for("no key update");
+  return tx.db.select().from(lots).where(anyOf(lots.id, ids)).orderBy(lots.id).for("no key update");
 }
 
 async function saveChanges(tx: Tx, changes: LotChange[]): Promise<void> {
@@ -55,8 +47,8 @@ async function saveChanges(tx: Tx, changes: LotChange[]): Promise<void> {
   await reactToLotChanges(tx, changes);
 }
 
-/** Of these lots, those that our buyers bid on, and whether one has won or may still win it. */
-async function readBidders(tx: Tx, lotIds: string[]): Promise<Map<string, { isSold: boolean }>> {
+/** Of these lots, those that buyers bid on or watch, and whether one has won or may still win it. */
+async function readFollowed(tx: Tx, lotIds: string[]): Promise<Map<string, { isSold: boolean }>> {
   if (lotIds.length === 0) return new Map();
   const rows = await tx.db
     .select({
@@ -64,9 +56,13 @@ async function readBidders(tx: Tx, lotIds: string[]): Promise<Map<string, { isSo
       isSold: sql<boolean>`bool_or(${bids.status} in ('won', 'counter_pending'))`,
     })
     .from(bids)
-    .where(isAmong(bids.lotId, lotIds))
+    .where(anyOf(bids.lotId, lotIds))
     .groupBy(bids.lotId);
-  return new Map(rows.map((row) => [row.lotId, row]));
+  const watched = await tx.db
+    .selectDistinct({ lotId: watchItems.lotId, isSold: sql<boolean>`false` })
+    .from(watchItems)
+    .where(anyOf(watchItems.lotId, lotIds));
+  return new Map([...watched, ...rows].map((row) => [row.lotId, row]));
 }
 
 /** Adds and updates a batch of lots whose rows differ from the last file's. */
@@ -90,7 +86,7 @@ export async function writeLots(
           .where(theseListings(source, [...lotByNumber.keys()]))
       : [];
   const lastByNumber = new Map(earlier.map((row) => [row.lotNumber, row]));
-  const bidders = await readBidders(
+  const followed = await readFollowed(
     tx,
     batch.flatMap(({ lotNumber, listing }) => {
       const lot = lotByNumber.get(lotNumber);
@@ -108,12 +104,12 @@ export async function writeLots(
     const isSameCar = before !== null && !isAnotherCar(before, staged.listing.facts);
     if (isOutdated(staged, last)) {
       skipped.push({ line, lotNumber, code: "outdated", value: "" });
-    } else if (before && (before.isSample || (!isSameCar && bidders.has(before.id)))) {
+    } else if (before && (before.isSample || (!isSameCar && followed.has(before.id)))) {
       skipped.push({ line, lotNumber, code: "numberTaken", value: before.vin ?? lotName(before) });
     } else {
       filed.push(toListingRow(source, staged, last));
       // A buyer's car and invoice are drawn from the lot as it was won.
-      if (before && bidders.get(before.id)?.isSold) continue;
+      if (before && followed.get(before.id)?.isSold) continue;
       const after = isSameCar ? mergeLot(before, staged, last, file) : newLot(staged, file);
       if (after !== before) changes.push({ before, after });
     }

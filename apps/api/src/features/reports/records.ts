@@ -3,7 +3,7 @@ import { findingsOf } from "@car-auction/rules/findings";
 import type { Finding, Verdict } from "@car-auction/rules/history";
 import { lotName } from "@car-auction/rules/lot";
 import { decodeVin, type VinFacts } from "@car-auction/rules/vin-facts";
-import { and, desc, eq, inArray } from "drizzle-orm";
+import { and, desc, eq, getViewSelectedFields, inArray } from "drizzle-orm";
 import type { Context } from "../../platform/context";
 import { type AppearanceRow, appearances } from "../appearances/tables";
 import { photoPaths } from "../lots/service";
@@ -50,7 +50,7 @@ export async function appearancesOf(
 ): Promise<Map<string, Appearance[]>> {
   if (vins.length === 0) return new Map();
   const sightings = await ctx.db
-    .select({ row: appearances, photoCount: lots.photoCount })
+    .select({ row: getViewSelectedFields(appearances), photoCount: lots.photoCount })
     .from(appearances)
     // A lot keeps only the photos of its latest listing.
     .leftJoin(lots, and(eq(lots.id, appearances.lotId), eq(lots.listedAt, appearances.listedAt)))

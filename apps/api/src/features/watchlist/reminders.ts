@@ -4,11 +4,11 @@ import { canStillBeBought, reminderTime } from "@car-auction/rules/watchlist";
 import { tzOffset } from "@date-fns/tz";
 import { and, eq, lte, sql } from "drizzle-orm";
 import type { Tx } from "../../platform/context";
+import { anyOf } from "../../platform/database/bulk";
 import { inTransaction } from "../../platform/database/transaction";
 import type { Sweep } from "../../platform/sweeps";
 import { lots } from "../lots/tables";
 import { type Notice, notify } from "../notifications/service";
-import { anyOf } from "./any-of";
 import { reminderChecks, watchItems, watchSettings } from "./tables";
 
 const LOTS_PER_TRANSACTION = 200;

@@ -1,7 +1,12 @@
-import { type Column, getTableColumns, getTableName } from "drizzle-orm";
+import { type Column, getTableColumns, getTableName, type SQL, sql } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgTable } from "drizzle-orm/pg-core";
 import type { Context } from "../context";
+
+/** Like `inArray`, but with one parameter however many values there are. */
+export function anyOf(column: Column, values: string[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}
 
 const quote = (field: string): string => `"${toSnakeCase(field)}"`;
 
@@ -17,6 +22,14 @@ function driverValues(rows: object[], field: string, column: Column): unknown[] 
   });
 }
 
+/** An array of arrays would be flattened, so those travel as text. */
+function unnested(column: Column, at: number): string {
+  const type = column.getSQLType();
+  return type.endsWith("[]")
+    ? `unnest($${at + 1}::text[])::${type}`
+    : `unnest($${at + 1}::${type}[])`;
+}
+
 /** One array a column is far quicker to build and to plan than the ORM's parameter for every cell. */
 async function insertColumns(
   ctx: Context,
@@ -28,7 +41,7 @@ async function insertColumns(
   const columns = Object.entries(getTableColumns(table));
   await ctx.connection.query(
     `INSERT INTO "${getTableName(table)}" (${columns.map(([field]) => quote(field))})
-     SELECT ${columns.map(([, column], at) => `unnest($${at + 1}::text[])::${column.getSQLType()}`)}
+     SELECT ${columns.map(([, column], at) => unnested(column, at))}
      ${onConflict}`,
     columns.map(([field, column]) => driverValues(rows, field, column)),
   );

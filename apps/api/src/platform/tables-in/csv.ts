@@ -8,6 +8,7 @@ const DELIMITERS = [",", ";", "\t", "|"];
 const MAX_ROW_LENGTH = 64 * 1024;
 const MAX_REPAIRED_LENGTH = 4096;
 const WEB_PAGE = /^\s*<(?:!doctype|\?xml|!--|html|head|body|meta|script|title|h1|div)/i;
+const PAGE_START = /<(?:!doctype html|html[ >])/i;
 
 interface Line {
   number: number;
@@ -63,7 +64,9 @@ class RowAssembler {
   private readonly escapeStrayQuotes: (text: string) => string;
   /** The start of a row whose quoted cell runs over several lines. */
   private open: Line | null = null;
-  private hasShortRows = false;
+  /** Some programs leave out the empty cells that end a row. */
+  private shortRows = 0;
+  private rows = 0;
 
   constructor(
     delimiter: string,
@@ -100,6 +103,8 @@ class RowAssembler {
 
   private start(line: Line): RawRow[] {
     if (!line.text.trim()) return [];
+    // A download that failed part-way can go on as the server's error page.
+    if (PAGE_START.test(line.text)) throw new FileError("TABLE_CUT_SHORT", { line: line.number });
     let reading = this.read(line.text);
     if (!this.fits(reading) && line.text.length <= MAX_REPAIRED_LENGTH) {
       const repaired = this.read(this.escapeStrayQuotes(line.text));
@@ -112,9 +117,11 @@ class RowAssembler {
 
   private toRow({ number, isEnded }: Line, cells: string[]): RawRow {
     if (cells.length < this.width) {
-      if (!isEnded && !this.hasShortRows) throw new FileError("TABLE_CUT_SHORT", { line: number });
-      this.hasShortRows = true;
+      const isCut = !isEnded && this.shortRows * 2 <= this.rows;
+      if (isCut) throw new FileError("TABLE_CUT_SHORT", { line: number });
+      this.shortRows++;
     }
+    this.rows++;
     const isMalformed = cells.slice(this.width).some((extra) => extra.trim());
     return { line: number, cells, isMalformed };
   }

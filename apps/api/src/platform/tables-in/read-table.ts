@@ -29,6 +29,11 @@ const ZIP = "504b0304";
 // The old .xls format and password-protected workbooks, PDF, gzip, PNG and JPEG.
 const OTHER_FORMATS = /^(?:d0cf11e0|25504446|1f8b|89504e47|ffd8ff)/;
 
+function plainText(cell: string): string {
+  // Normalising is slow, and changes nothing in ASCII.
+  return (/[^ -~]/.test(cell) ? cell.normalize("NFKC") : cell).trim();
+}
+
 async function rawRows(file: TableFile, isHeader: HeaderTest): Promise<AsyncGenerator<RawRow>> {
   const isPath = typeof file === "string";
   const start = isPath ? await buffer(createReadStream(file, { end: 3 })) : file;
@@ -70,8 +75,7 @@ export async function* readTable<Field extends string>(
     if (repeatsHeader || !row.cells.some((cell) => cell.trim())) continue;
 
     const cells = { ...blank };
-    for (const [field, position] of columns)
-      cells[field] = row.cells[position]?.normalize("NFKC").trim() ?? "";
+    for (const [field, position] of columns) cells[field] = plainText(row.cells[position] ?? "");
     hasRows = true;
     yield { line: row.line, cells, isMalformed: row.isMalformed ?? false };
   }

@@ -2,11 +2,11 @@ import { streamXlsxRows } from "hucre/xlsx";
 import { HEADER_SEARCH_LINES, type HeaderTest, type RawRow } from "./layout";
 import { FileError } from "./problem";
 
-/** A date cell has no zone, so it becomes `2026-07-22 16:30:00` as the sheet shows it. */
+/** A date cell has no zone, so it becomes `2026-07-22 16:30:00` as the sheet shows it, or a bare day. */
 function cellText(value: unknown): string {
   if (!(value instanceof Date)) return String(value ?? "");
   const toTheSecond = new Date(Math.round(value.getTime() / 1000) * 1000);
-  return toTheSecond.toISOString().slice(0, 19).replace("T", " ");
+  return toTheSecond.toISOString().slice(0, 19).replace("T00:00:00", "").replace("T", " ");
 }
 
 /** The header, then every row under it, from the workbook's first sheet. */

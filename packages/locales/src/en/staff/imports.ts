@@ -57,7 +57,7 @@ export default {
     odometer: "The odometer “{{value}}” is unclear: write plain digits, such as 45000",
     outdated: "A newer row for this lot has already been imported",
     numberTaken:
-      "This lot number belongs to another car ({{value}}), which has bids or is a sample",
+      "This lot number belongs to another car ({{value}}), which has bids, is watched or is a sample",
   },
   auction: "Auction",
   file: "File",

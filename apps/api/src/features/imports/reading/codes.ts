@@ -31,7 +31,10 @@ function spelt<Value extends string>(
     for (const name of [value, ...(spellings[value]?.split("|") ?? [])])
       byKey.set(headerKey(name), value);
   }
-  return remembered((text) => byKey.get(headerKey(text)) ?? null);
+  return remembered((text) => {
+    const key = headerKey(text);
+    return byKey.get(key) ?? byKey.get(key.replace(/damaged?$/, "")) ?? null;
+  });
 }
 
 /** Reads free text as the first value whose pattern it matches. */
@@ -50,15 +53,15 @@ export const readDamage = spelt<Damage>(
   {
     front: "FRONT END|LEFT FRONT|RIGHT FRONT",
     rear: "REAR END|LEFT REAR|RIGHT REAR",
-    front_and_rear: "FRONT & REAR",
+    front_and_rear: "FRONT & REAR|FRONT/REAR",
     side: "LEFT SIDE|RIGHT SIDE|LEFT & RIGHT SIDE",
-    minor: "MINOR DENT/SCRATCHES",
+    minor: "MINOR DENT/SCRATCHES|MINOR DENTS/SCRATCHES|DENTS|SCRATCHES",
     wear: "NORMAL WEAR|NORMAL WEAR & TEAR",
     mechanical: "ENGINE DAMAGE|TRANSMISSION DAMAGE|SUSPENSION",
     storm: "STORM DAMAGE",
-    flood: "WATER/FLOOD|FRESH WATER|SALT WATER",
+    flood: "WATER|WATER/FLOOD|FRESH WATER|SALT WATER",
     vandalism: "VANDALIZED",
-    burn: "TOTAL BURN|EXTERIOR BURN",
+    burn: "FIRE|TOTAL BURN|EXTERIOR BURN",
     burn_engine: "ENGINE BURN",
     burn_interior: "INTERIOR BURN",
     roof: "TOP/ROOF",
@@ -134,25 +137,36 @@ const readCodeFlag = spelt<TitleFlag>({
   history: "IC|DC|DE|SH|FC|FL",
 });
 
+/** Titles typed in words. Only the plain wording counts as clean. */
+const readTitleWords = matching<TitleType>({
+  bill_of_sale: /bill of sale/i,
+  clean: /^(?:clean|clear) title$/i,
+});
+
 const readTitleBrand = matching<TitleType>({
-  non_repairable: /parts only|junk|scrap|destruction|non.?re(pair|build)able/i,
+  non_repairable: /parts only|junk|scrap|destruction|(non|un).?re(pair|build)able/i,
   rebuilt: /rebuilt|reconstructed/i,
   salvage: /salvage/i,
 });
+
+function readTypedTitle(text: string): TitleType {
+  const branded = readTitleBrand(text);
+  return branded === "non_repairable" ? branded : (readTitleWords(text) ?? branded ?? "other");
+}
 
 export function readTitle(
   code: string,
   brand: string,
 ): { titleType: TitleType; titleFlags: TitleFlag[] } {
   // IAA's own `titleType` column says this in every row.
-  const coded = (code === "BillOfSale" ? null : readTitleCode(code)) ?? "other";
+  const coded = code === "BillOfSale" ? "other" : (readTitleCode(code) ?? readTypedTitle(code));
   const branded = readTitleBrand(brand);
   // A brand never makes papers that block export look better.
   const keepsCode = isHardToExport(coded) && branded !== "non_repairable";
   const flags: (TitleFlag | null)[] = [
     readCodeFlag(code),
-    /flood|water/i.test(brand) ? "flood" : null,
-    /fire|burn/i.test(brand) ? "fire" : null,
+    /flood|water/i.test(code + brand) ? "flood" : null,
+    /fire|burn/i.test(code + brand) ? "fire" : null,
   ];
   return {
     titleType: keepsCode ? coded : (branded ?? coded),

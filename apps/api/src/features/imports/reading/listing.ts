@@ -39,6 +39,7 @@ const MAX_PHOTOS = 40;
 const MAX_URL_LENGTH = 1000;
 const UNITED_STATES = /^(?:u\.?s\.?a?\.?|united states.*)?$/i;
 const NOT_STATED = /^(?:-|n\/?a|null|unknown)?$/i;
+const UNKNOWN_MILEAGE = /^(?:tmu|exempt|not actual)$/i;
 const NOT_A_CAR =
   /trailer|boat|jet ?ski|watercraft|snowmobile|equipment|industrial|motor ?home|recreational|heavy|\b(?:rv|atv|bus)(?:e?s)?\b/i;
 const TYPE_BY_COPART_CODE: Record<string, VehicleType> = {
@@ -69,6 +70,7 @@ function readVehicleType({ vehicleType, body }: LotCells): VehicleType | null | 
 /** Miles. Null is the auctions' 0, which means unknown. */
 function readOdometer({ odometer, odometerUnit }: LotCells): number | null | undefined | Skip {
   if (NOT_STATED.test(odometer)) return undefined;
+  if (UNKNOWN_MILEAGE.test(odometer)) return null;
   const [, digits = "", unit] = /^(.*?)(km|mi|miles)?$/i.exec(odometer) ?? [];
   const reading = readWhole(digits.trim());
   if (reading === null) return new Skip("odometer", odometer);

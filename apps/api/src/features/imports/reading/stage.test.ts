@@ -238,6 +238,9 @@ describe("Copart's file", () => {
     ["TABLE_MISSING_COLUMNS", "lotNumber,year,make\n1,2020,Kia\n", { columns: "model, usState" }],
     ["TABLE_CUT_SHORT", copartCsv(ROWS).slice(0, -100), { line: 4 }],
     ["TABLE_CUT_SHORT", copartCsv(ROWS).slice(0, -9), { line: 4 }],
+    ["TABLE_CUT_SHORT", `${copartCsv(ROWS)}<html><h1>504</h1>\n</html>\n`, { line: 5 }],
+    ["TABLE_CUT_SHORT", `${copartCsv(ROWS).slice(0, -100)}<!DOCTYPE html>\n`, { line: 4 }],
+    ["TABLE_CUT_SHORT", copartCsv(ROWS).replace("\r\n", "\r\n1,2\r\n").slice(0, -100), { line: 5 }],
     ["IMPORT_WRONG_SOURCE", "stockNumber,year,make,model,locationState\n", { found: "IAA" }],
     [
       "IMPORT_AMBIGUOUS_DATE",
@@ -313,6 +316,32 @@ describe("an IAA table", () => {
       },
     ]);
   });
+});
+
+test.each([
+  ["titleType", "Clean Title", { titleType: "clean" }],
+  ["titleType", "not clean", { titleType: "other" }],
+  ["titleType", "Salvage Certificate - Flood", { titleType: "salvage", titleFlags: ["flood"] }],
+  ["titleType", "Rebuilt title", { titleType: "rebuilt" }],
+  ["titleType", "Parts Only", { titleType: "non_repairable" }],
+  ["titleType", "Certificate of Destruction", { titleType: "non_repairable" }],
+  ["titleType", "Salvage bill of sale", { titleType: "bill_of_sale" }],
+  ["damage", "Water damage", { damage: "flood" }],
+  ["damage", "Fire", { damage: "burn" }],
+  ["damage", "Front end damage", { damage: "front" }],
+  ["odometer", "TMU", { odometer: null }],
+])("%s typed as %s", async (column, text, expected) => {
+  const table = `lotNumber,year,make,model,usState,${column}\n7,2019,Kia,Soul,TX,${text}`;
+  expect((await read(table, "B")).lots).toMatchObject([expected]);
+});
+
+test("a workbook's sale day with no time is not taken for midnight", async () => {
+  const rows = [
+    ["lotNumber", "year", "make", "model", "usState", "saleAt"],
+    [7, 2019, "Kia", "Soul", "TX", new Date("2027-01-22")],
+  ];
+  const workbook = await writeXlsx({ sheets: [{ name: "Lots", rows }] });
+  expect(await read(workbook, "B")).toEqual({ lots: [], skipped: [[2, "saleTime"]] });
 });
 
 test.each([
