@@ -7,7 +7,6 @@ import { inOrder } from "./lot-index/order";
 /** The lots that have not ended. It holds until the index changes or the next sale starts. */
 export interface OpenLots {
   slots: Bitset;
-  size: number;
   /** Facet counts with no filter, worked out when first asked for. */
   tallies: Map<FacetGroup, Int32Array>;
   stamp: number;
@@ -27,7 +26,6 @@ export function openLots(index: LotIndex, now: number): OpenLots {
   const until = inOrder(index, slots, "saleAt", { count: 1 })[0]?.key ?? UNKNOWN;
   const open = {
     slots,
-    size: slots.size(),
     tallies: new Map(),
     stamp: index.stamp,
     from: now,

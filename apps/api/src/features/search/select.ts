@@ -13,18 +13,13 @@ import { type OpenLots, openLots } from "./open-lots";
 import { saleWindow } from "./sale-window";
 import { type Reading, understand } from "./text/understand";
 
-interface Choice {
-  keys: string[];
-  lots: Bitset;
-}
-
 /** The lots that a search finds, and the pieces from which facets are counted. */
 export interface Selection {
   reading: Reading;
   open: OpenLots;
   /** What passes everything but the facets' filters. It is `open.slots` when nothing else is set. */
   base: Bitset;
-  byFacet: Map<Facet, Choice>;
+  byFacet: Map<Facet, Bitset>;
   matches: Bitset;
 }
 
@@ -61,12 +56,10 @@ function requiredSets(index: LotIndex, filters: LotFilters, reading: Reading): B
   ].filter((set) => set instanceof Bitset);
 }
 
-function choiceOf({ catalogue, sets }: LotIndex, facet: Facet, values: string[]): Choice {
-  if (facet !== "make" && facet !== "model")
-    return { keys: values, lots: sets[facet].anyOf(values) };
-  const keys = values.map(nameKey);
-  if (facet === "make") return { keys, lots: catalogue.makes.anyOf(keys) };
-  return { keys, lots: catalogue.lotsOf(catalogue.variantsOf(keys)) };
+function choiceOf({ catalogue, sets }: LotIndex, facet: Facet, values: string[]): Bitset {
+  if (facet === "make") return catalogue.lotsOfMakes(values.map(nameKey));
+  if (facet === "model") return catalogue.lotsOfModels(values.map(nameKey));
+  return sets[facet].anyOf(values);
 }
 
 /** `base` itself when there is nothing to narrow it by. */
@@ -88,7 +81,7 @@ export function select(
     base = index.numbers[field].keepBetween(base === start ? base.copy() : base, least, most);
   }
 
-  const byFacet = new Map<Facet, Choice>();
+  const byFacet = new Map<Facet, Bitset>();
   for (const facet of FACETS) {
     const values = filters[facet];
     if (values?.length) byFacet.set(facet, choiceOf(index, facet, values));
@@ -98,9 +91,6 @@ export function select(
     open,
     base,
     byFacet,
-    matches: narrow(
-      base,
-      [...byFacet.values()].map(({ lots }) => lots),
-    ),
+    matches: narrow(base, [...byFacet.values()]),
   };
 }

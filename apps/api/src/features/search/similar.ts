@@ -15,7 +15,7 @@ export function similarLots(index: LotIndex, slot: number, now: number): FoundLo
   const { catalogue, numbers, sets } = index;
   const { makeName, modelNames } = catalogue.variants.get(slot);
   const sameMake = catalogue.makes.anyOf([makeName.key]);
-  const sameModel = catalogue.lotsOf(catalogue.variantsOf(modelNames.map(({ key }) => key)));
+  const sameModel = catalogue.lotsOfModels(modelNames.map(({ key }) => key));
   const sameType = sets.vehicleType.anyOf([sets.vehicleType.get(slot)]);
   const year = numbers.year.get(slot) ?? 0;
   const miles = numbers.odometer.get(slot);

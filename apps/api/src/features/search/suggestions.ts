@@ -49,7 +49,7 @@ export function suggest(index: LotIndex, filters: LotFilters, now: number): Sugg
   const { matches } = select(index, filters, now, { ...reading, unknown: [], variants });
 
   const { catalogue } = index;
-  const tally = catalogue.variants.tally(matches);
+  const tally = catalogue.variants.tally(matches.slots());
   const candidates = new Set(variants);
   const partlyWanted = new Set(
     catalogue.variants.values.flatMap(({ makeName }, code) =>

@@ -1,5 +1,8 @@
 /** A set of slots, one bit each. Words past the end of the array count as empty. */
 export class Bitset {
+  /** The size, from when it is asked for until the set changes. */
+  private counted = -1;
+
   constructor(public words: Int32Array = new Int32Array(0)) {}
 
   static withRoomFor(slots: number): Bitset {
@@ -26,6 +29,7 @@ export class Bitset {
 
   add(slot: number): void {
     const at = slot >>> 5;
+    this.counted = -1;
     if (at >= this.words.length) this.words = withRoom(this.words, at);
     this.words[at] = (this.words[at] as number) | (1 << slot);
   }
@@ -37,6 +41,7 @@ export class Bitset {
 
   remove(slot: number): void {
     const at = slot >>> 5;
+    this.counted = -1;
     if (at < this.words.length) this.words[at] = (this.words[at] as number) & ~(1 << slot);
   }
 
@@ -55,6 +60,7 @@ export class Bitset {
     const shared = Math.min(words.length, other.length);
     for (let at = 0; at < shared; at++) words[at] = (words[at] as number) & (other[at] as number);
     words.fill(0, shared);
+    this.counted = -1;
     return this;
   }
 
@@ -63,6 +69,7 @@ export class Bitset {
     const { words } = this;
     const shared = Math.min(words.length, other.length);
     for (let at = 0; at < shared; at++) words[at] = (words[at] as number) & ~(other[at] as number);
+    this.counted = -1;
     return this;
   }
 
@@ -77,27 +84,29 @@ export class Bitset {
     let count = 0;
     for (let at = 0; at < length; at++) {
       let word = (words[at] as number) & (wanted[at] as number);
-      if (word !== 0 && at < unwanted.length) word &= ~(unwanted[at] as number);
-      while (word !== 0) {
-        const lowest = word & (-word | 0);
-        slots[count++] = (at << 5) + 31 - Math.clz32(lowest);
-        word ^= lowest;
-      }
+      if (at < unwanted.length) word &= ~(unwanted[at] as number);
+      const last = (at << 5) | 31;
+      for (; word !== 0; word &= word - 1) slots[count++] = last - Math.clz32(word & (0 - word));
     }
     return slots.subarray(0, count);
   }
 
   size(): number {
-    const { words } = this;
-    let count = 0;
-    for (let at = 0; at < words.length; at++) {
-      const word = words[at] as number;
-      const pairs = word - ((word >>> 1) & 0x55555555);
-      const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
-      count += Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
-    }
-    return count;
+    if (this.counted < 0) this.counted = countBits(this.words);
+    return this.counted;
   }
+}
+
+function bitsIn(word: number): number {
+  const pairs = (word - ((word >>> 1) & 0x55555555)) | 0;
+  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
+
+function countBits(words: Int32Array): number {
+  let count = 0;
+  for (let at = 0; at < words.length; at++) count = (count + bitsIn(words[at] as number)) | 0;
+  return count;
 }
 
 export const NOTHING = new Bitset();

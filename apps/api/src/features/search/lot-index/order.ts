@@ -1,7 +1,7 @@
 import type { Sort } from "@car-auction/rules/search";
 import { Bitset } from "./bitset";
 import type { LotIndex, NumberField } from "./lot-index";
-import { UNKNOWN } from "./number-column";
+import { type Band, UNKNOWN } from "./number-column";
 
 /** Up to this many, reading every match is quicker than looking through one band after another. */
 const FEW_MATCHES = 250;
@@ -55,6 +55,25 @@ export class Shortlist {
   }
 }
 
+/**
+ * The matches in the bands ahead, then those with no value. Every part costs a pass over all lots,
+ * so the first spans as many bands as should hold the wanted number, and each later one twice that.
+ */
+function* partsOf(
+  matches: Bitset,
+  ahead: Band[],
+  bands: Band[],
+  wanted: number,
+): Generator<Int32Array> {
+  if (matches.size() <= FEW_MATCHES) return yield matches.slots();
+  let span = Math.ceil((1.5 * wanted * bands.length) / matches.size());
+  for (let at = 0; at < ahead.length; at += span, span *= 2) {
+    const spanned = ahead.slice(at, at + span).sort((a, b) => a.below - b.below);
+    yield matches.slots(spanned.at(-1)?.upTo, spanned[0]?.lower);
+  }
+  yield matches.slots(matches, bands.at(-1)?.upTo);
+}
+
 /** A stretch of the matches in sorted order. */
 export function inOrder(index: LotIndex, matches: Bitset, sort: Sort, stretch: Stretch): Place[] {
   const { count, resume } = stretch;
@@ -68,18 +87,13 @@ export function inOrder(index: LotIndex, matches: Bitset, sort: Sort, stretch: S
   const unmoved = moved.length
     ? matches.copy().drop(Bitset.of(moved.map(([slot]) => slot)))
     : matches;
-  const parts = (direction > 0 ? bands : bands.toReversed())
-    .filter(
-      ({ from, below }) => !resume || Math.max(keyOf(from), below * direction) >= resume.after.key,
-    )
-    .map((band) => () => unmoved.slots(band.upTo, band.lower));
-  parts.push(() => unmoved.slots(unmoved, bands.at(-1)?.upTo));
-  const isFew = unmoved.size() <= FEW_MATCHES;
+  const ahead = (direction > 0 ? bands : bands.toReversed()).filter(
+    ({ from, below }) => !resume || Math.max(keyOf(from), below * direction) >= resume.after.key,
+  );
 
   let skip = stretch.skip ?? 0;
   let shortlist: Shortlist | undefined;
-  for (const listPart of isFew ? [() => unmoved.slots()] : parts) {
-    const slots = listPart();
+  for (const slots of partsOf(unmoved, ahead, bands, skip + count)) {
     if (!shortlist && slots.length <= skip) {
       skip -= slots.length;
       continue;

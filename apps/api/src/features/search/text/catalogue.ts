@@ -1,8 +1,13 @@
 import { nameKey } from "@car-auction/rules/search";
+import { LRUCache } from "lru-cache";
 import { Bitset } from "../lot-index/bitset";
 import type { Name } from "../lot-index/facet-group";
 import { SetColumn, ValueColumn } from "../lot-index/value-column";
 import { Lexicon, partsOf } from "./lexicon";
+import { NICKNAMES } from "./words";
+
+/** A bit for every lot makes a set 50 kB at 400,000 lots. */
+const SETS_KEPT = 300;
 
 interface Named {
   make: string;
@@ -43,6 +48,10 @@ export class Catalogue {
   private readonly makeNames = new Map<string, Name>();
   private readonly modelNames = new Map<string, Name>();
   private readonly variantsByModel = new Map<string, number[]>();
+  /** By the model with the first word of its trim, as in `RX 350` and `530i`. */
+  private readonly variantsByVersion = new Map<string, number[]>();
+  private readonly makeKeyByFirstWord = new Map<string, string>();
+  private readonly recentSets = new LRUCache<string, Bitset>({ max: SETS_KEPT });
 
   set(slot: number, lot: Named): void {
     const spelling = `${lot.make}\n${lot.model}\n${lot.modelGroup}\n${lot.trim}`;
@@ -51,20 +60,34 @@ export class Catalogue {
     if (earlier === variant) return;
     earlier?.slots.splice(earlier.slots.indexOf(slot), 1);
     variant.slots.push(slot);
+    if (this.recentSets.size > 0) this.recentSets.clear();
     this.size = Math.max(this.size, slot + 1);
     this.variants.set(slot, variant, spelling);
     this.makes.set(slot, variant.makeName, variant.makeName.key);
   }
 
-  /** The codes of the variants of these models or families. */
-  variantsOf(modelKeys: string[]): number[] {
-    return modelKeys.flatMap((key) => this.variantsByModel.get(key) ?? []);
+  /** A make may be given by its nickname or its first word: `chevy`, `mercedes`. */
+  lotsOfMakes(keys: string[]): Bitset {
+    const meant = (key: string): string | undefined =>
+      this.makeNames.has(key) ? key : this.makeKeyByFirstWord.get(NICKNAMES.get(key) ?? key);
+    return this.makes.anyOf(keys.map(meant));
   }
 
-  /** The lots of these variants. */
+  /** The lots of these models, families or versions. */
+  lotsOfModels(keys: string[]): Bitset {
+    return this.lotsOf(
+      keys.flatMap((key) => this.variantsByModel.get(key) ?? this.variantsByVersion.get(key) ?? []),
+    );
+  }
+
+  /** The lots of these variants. The caller must not change the set. */
   lotsOf(codes: number[]): Bitset {
+    const key = codes.join();
+    const known = this.recentSets.get(key);
+    if (known) return known;
     const lots = Bitset.withRoomFor(this.size);
     for (const code of codes) lots.addAll(this.variants.values[code]?.slots ?? []);
+    this.recentSets.set(key, lots);
     return lots;
   }
 
@@ -75,18 +98,26 @@ export class Catalogue {
     const spellings = [model, familyOf(lot) ?? model];
     const modelNames = [...new Set(spellings.map((name) => nameIn(this.modelNames, name)))];
 
+    this.makeKeyByFirstWord.set(partsOf(make)[0] ?? "", makeName.key);
     this.lexicon.add(code, "make", partsOf(make), makeName);
     for (const name of modelNames) {
       this.lexicon.add(code, "model", withoutMake(partsOf(name.label), makeName), name);
-      const known = this.variantsByModel.get(name.key);
-      if (known) known.push(code);
-      else this.variantsByModel.set(name.key, [code]);
+      listUnder(this.variantsByModel, name.key, code);
     }
-    if (trim) this.lexicon.add(code, "trim", partsOf(trim), { key: nameKey(trim), label: trim });
+    if (trim) {
+      this.lexicon.add(code, "trim", partsOf(trim), { key: nameKey(trim), label: trim });
+      listUnder(this.variantsByVersion, nameKey(model + trim.split(" ")[0]), code);
+    }
 
     const vehicleKey = [makeName, ...modelNames].map((name) => name.key).join();
     return { make, model, trim, makeName, modelNames, vehicleKey, slots: [] };
   }
+}
+
+function listUnder(lists: Map<string, number[]>, key: string, code: number): void {
+  const list = lists.get(key);
+  if (list) list.push(code);
+  else lists.set(key, [code]);
 }
 
 /** One auction's `Mazda3` is the other's `3`. */

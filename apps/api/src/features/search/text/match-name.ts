@@ -1,6 +1,6 @@
 import type { Catalogue } from "./catalogue";
 import { LONGEST_RUN, type Sense, type Word } from "./lexicon";
-import { isForeign, readingsOf, transliterations } from "./scripts";
+import { isForeign, otherSpellings, readingsOf, transliterations } from "./scripts";
 import { distanceBetween, spellingOf } from "./spelling";
 import { NICKNAMES } from "./words";
 
@@ -12,6 +12,7 @@ export interface NameMatch {
 }
 
 const LONGEST_WORD = 32;
+const SHORTEST_MAKE = 3;
 
 function rankOf({ kind, fit }: Sense): number {
   if (kind === "trim") return 2;
@@ -22,13 +23,15 @@ function rankOf({ kind, fit }: Sense): number {
 export class NameMatcher {
   /** Null until a name has matched. */
   variants: number[] | null = null;
-  private allowed: Set<number> | null = null;
+  /** One for each variant that is left. */
+  private allowed: Uint8Array | null = null;
 
   constructor(private readonly catalogue: Catalogue) {}
 
   accept(match: NameMatch): void {
     this.variants = match.variants;
-    this.allowed = new Set(match.variants);
+    this.allowed = new Uint8Array(this.catalogue.variants.values.length);
+    for (const code of match.variants) this.allowed[code] = 1;
   }
 
   /** The longest run of leading parts that spells a known word. */
@@ -41,10 +44,30 @@ export class NameMatcher {
       const found = readings
         ? vehicleWords.filter((word) => readings.test(word.key))
         : (words.get(key) ?? []);
-      const match = this.meaningOf([found].flat(), length);
+      const respelled = readings
+        ? otherSpellings(key).flatMap((other) => words.get(other) ?? [])
+        : [];
+      const match = this.meaningOf([found].flat(), length) ?? this.meaningOf(respelled, length);
       if (match) return match;
     }
     return null;
+  }
+
+  /** `toyotacamry` and the `bmwx` of `bmwx5` as two parts each; any other part as it is. */
+  apart(part: string): string[] {
+    const { lexicon, makes } = this.catalogue;
+    if (lexicon.words.has(part) || part.length > LONGEST_WORD) return [part];
+    for (let cut = part.length - 1; cut >= SHORTEST_MAKE; cut--) {
+      const [make, rest] = [part.slice(0, cut), part.slice(cut)];
+      const senses = makes.codeOf(make) === undefined ? undefined : lexicon.words.get(rest)?.senses;
+      const variants = [...(senses?.values() ?? [])].flatMap((sense) =>
+        sense.kind === "model" ? sense.variants : [],
+      );
+      const isOfMake = (code: number): boolean =>
+        this.catalogue.variants.values[code]?.makeName.key === make;
+      if (variants.some(isOfMake)) return [make, rest];
+    }
+    return [part];
   }
 
   /** The words that this unfinished one begins. */
@@ -61,15 +84,14 @@ export class NameMatcher {
   /** The nearest word by spelling or sound; among equals, the one with the most variants. */
   nearly(part: string): NameMatch | null {
     if (part.length > LONGEST_WORD) return null;
-    const near = transliterations(part)
-      .map(spellingOf)
-      .flatMap((typed) =>
-        this.catalogue.lexicon.vehicleWords.flatMap((word) => {
-          const distance = distanceBetween(typed, word.spelling);
-          const match = distance === null ? null : this.meaningOf([word], 1);
-          return distance !== null && match ? { distance, match } : [];
-        }),
-      );
+    const near: { distance: number; match: NameMatch }[] = [];
+    for (const typed of transliterations(part).map(spellingOf)) {
+      for (const word of this.catalogue.lexicon.vehicleWords) {
+        const distance = distanceBetween(typed, word.spelling);
+        const match = distance === null ? null : this.meaningOf([word], 1);
+        if (distance !== null && match) near.push({ distance, match });
+      }
+    }
     near.sort(
       (a, b) => a.distance - b.distance || b.match.variants.length - a.match.variants.length,
     );
@@ -81,17 +103,18 @@ export class NameMatcher {
     const { allowed } = this;
     const possible = words
       .flatMap((word) => [...word.senses.values()])
-      .filter((sense) => !allowed || sense.variants.some((code) => allowed.has(code)));
+      .filter((sense) => !allowed || sense.variants.some((code) => allowed[code]));
     const bestRank = possible.reduce((best, sense) => Math.min(best, rankOf(sense)), 2);
     const chosen = possible.filter((sense) => rankOf(sense) === bestRank);
 
     if (chosen.length === 0) return null;
 
-    const variants = [...new Set(chosen.flatMap((sense) => sense.variants))];
+    const lists = chosen.map((sense) => sense.variants);
+    const variants = lists.length === 1 ? (lists[0] as number[]) : [...new Set(lists.flat())];
     return {
       length,
       label: labelFor(chosen),
-      variants: allowed ? variants.filter((code) => allowed.has(code)) : variants,
+      variants: allowed ? variants.filter((code) => allowed[code]) : variants,
     };
   }
 }

@@ -14,6 +14,35 @@ const READINGS = new Map(
 );
 const FOREIGN = new RegExp([...READINGS.keys()].join("|"), "g");
 
+/** Names of Latin letters, as in `ку5` for `Q5` and `джиэмси` for `GMC`. */
+const LETTER_NAMES = new Map(
+  `a эй ეი|b бэ бе би ბე ბი|c си цэ це სი ცე|d ди дэ დი დე|e е и ე ი|f эф ეფ|g джи гэ ჯი გე|h аш эйч ჰაშ
+  k кей ка კა|l эль эл ელ|m эм ემ|n эн ენ|q кью ку ქიუ ქუ კუ|r эр ар ერ არ|s эс ეს|t ти тэ ტი ტე
+  v ви вэ ვი ვე|x икс იქს|y игрек вай|z зет ზეტ`
+    .split(/[|\n]/)
+    .map((entry) => entry.trim().split(" "))
+    .flatMap(([letter = "", ...names]) => names.map((name) => [name, letter] as const)),
+);
+const LETTER_NAME = new RegExp(
+  [...LETTER_NAMES.keys()].sort((a, b) => b.length - a.length).join("|"),
+  "g",
+);
+const RUSSIAN_KEYS = "фисвуапршолдьтщзйкыегмцчня";
+const GEORGIAN_KEYS = "აბცდეფგჰიჯკლმნოპქრსტუვწხყზ";
+
+function latinOnSameKey(letter: string): string {
+  const position = Math.max(RUSSIAN_KEYS.indexOf(letter), GEORGIAN_KEYS.indexOf(letter));
+  return "abcdefghijklmnopqrstuvwxyz"[position] ?? letter;
+}
+
+/** The word if it names its letters one by one, and if it was typed in the wrong keyboard layout. */
+export function otherSpellings(word: string): string[] {
+  return [
+    word.replace(LETTER_NAME, (name) => LETTER_NAMES.get(name) ?? name),
+    word.replace(/\p{L}/gu, latinOnSameKey),
+  ];
+}
+
 export function isForeign(word: string): boolean {
   return /[\p{sc=Georgian}\p{sc=Cyrillic}]/u.test(word);
 }

@@ -13,14 +13,14 @@ const SOUND_RULES: [RegExp, string][] = [
   [/igh/g, "ai"],
   [/sion/g, "jn"],
   [/t?s?ch|sh/g, "ʃ"],
-  [/dge?/g, "j"],
+  [/dge?|(?<=n)ge$/g, "j"],
   [/ph/g, "f"],
   [/th/g, "t"],
   [/c(?=[eiy])/g, "s"],
   [/ck?|q/g, "k"],
   [/x/g, "ks"],
   [/w/g, "v"],
-  [/y|ee/g, "i"],
+  [/y|ee|ea(?=[^r])/g, "i"],
   [/oo|(?<=[^aeiou])iu/g, "u"],
   [/(\D)\1+/g, "$1"],
   [/(?<=..[^aeiou])e$/, ""],
@@ -47,27 +47,36 @@ export function spellingOf(letters: string): Spelling {
 
 const gapCost = (word: string, at: number): number => (familyAt(word, at) === VOWEL ? SLIGHT : 1);
 
-/** Edit distance in which vowels, kindred consonants and swapped neighbours cost less than one. */
-function editCost(a: string, b: string): number {
+/**
+ * Edit distance in which vowels, kindred consonants and swapped neighbours cost less than one.
+ * It stops, with infinity, once the cost is sure to pass `most`.
+ */
+function editCost(a: string, b: string, most: number): number {
   let twoBack: number[] = [];
   let back = [0];
+  let leastBack = 0;
   for (let j = 0; j < b.length; j++) back.push((back[j] as number) + gapCost(b, j));
   for (let i = 0; i < a.length; i++) {
-    const row = [(back[0] as number) + gapCost(a, i)];
+    const family = familyAt(a, i);
+    const gap = gapCost(a, i);
+    let least = (back[0] as number) + gap;
+    const row = [least];
     for (let j = 0; j < b.length; j++) {
-      const kindred = familyAt(a, i) !== 0 && familyAt(a, i) === familyAt(b, j);
+      const kindred = family !== 0 && family === familyAt(b, j);
       const swapped = i > 0 && j > 0 && a[i] === b[j - 1] && a[i - 1] === b[j];
-      row.push(
-        Math.min(
-          (back[j] as number) + (a[i] === b[j] ? 0 : kindred ? SLIGHT : 1),
-          (back[j + 1] as number) + gapCost(a, i),
-          (row[j] as number) + gapCost(b, j),
-          swapped ? (twoBack[j - 1] as number) + SWAP : Number.POSITIVE_INFINITY,
-        ),
+      const cost = Math.min(
+        (back[j] as number) + (a[i] === b[j] ? 0 : kindred ? SLIGHT : 1),
+        (back[j + 1] as number) + gap,
+        (row[j] as number) + gapCost(b, j),
+        swapped ? (twoBack[j - 1] as number) + SWAP : Number.POSITIVE_INFINITY,
       );
+      row.push(cost);
+      least = Math.min(least, cost);
     }
+    if (least > most && leastBack + SWAP > most) return Number.POSITIVE_INFINITY;
     twoBack = back;
     back = row;
+    leastBack = least;
   }
   return back[b.length] as number;
 }
@@ -88,7 +97,11 @@ export function distanceBetween(typed: Spelling, known: Spelling): number | null
   if (hasThreeBits(typed.consonants ^ known.consonants) || typed.digits !== known.digits)
     return null;
   if (Math.abs(typed.sound.length - known.sound.length) > 3) return null;
-  const cost = Math.min(editCost(typed.letters, known.letters), editCost(typed.sound, known.sound));
   const length = Math.min(typed.letters.length, known.letters.length + 1) - typed.digits.length;
-  return cost <= toleranceFor(length) + 1e-6 ? cost : null;
+  const most = toleranceFor(length) + 1e-6;
+  const cost = Math.min(
+    editCost(typed.letters, known.letters, most),
+    editCost(typed.sound, known.sound, most),
+  );
+  return cost <= most ? cost : null;
 }

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { sampleLots } from "../../../demo/sample-lots";
 import { indexWith } from "../../../testing/lot-index";
 import { lotRow } from "../../../testing/lots";
 import { sampleRates } from "../../calculator/shipped-rates";
@@ -7,11 +8,14 @@ import { searchLots } from "../results";
 import { suggest } from "../suggestions";
 
 const now = new Date("2027-03-01T08:00:00Z");
+const rates = await sampleRates();
 const MODELS = {
   Toyota: "Camry,RAV4,Prius,Prius Prime,Corolla,Highlander,4Runner,Land Cruiser,Sienna,Tacoma",
   Honda: "CR-V,CRV,Civic,Accord,Fit,Odyssey",
   Ford: "F-150,F150,F-250,Fusion,Escape,Mustang,Explorer,C-Max",
   BMW: "X5,X3,M5,530i,540,330i",
+  Chrysler: "Town & Country",
+  GMC: "Terrain",
   "Mercedes-Benz": "C 300,E350,GLE 350,G 63 AMG,Sprinter",
   Chevrolet: "Malibu,Cruze,Tahoe,Equinox,Camaro",
   Hyundai: "Elantra,Santa Fe,Tucson,Sonata",
@@ -37,7 +41,7 @@ const camry = (year: number, more = {}) => lotRow(now, { year, ...more });
 const listed = camry(2021, { lotNumber: "41633106", vin: "4T1G11AK5MU456789", trim: "XSE" });
 const index = indexWith(
   [...named, camry(2019), camry(2020, { fuel: "hybrid" }), listed],
-  await sampleRates(),
+  rates,
   now,
 );
 const search = (query: string) => searchLots(index, { query, page: 1 }, now.getTime());
@@ -72,6 +76,14 @@ test.each([
   ["Q7", "აუდი q7|ауди"],
   ["1500", "ram1500|ram 1500"],
   ["Model 3", "tesla 3|тесла модел 3"],
+  ["X5", "bmwx5|иьц ч5"],
+  ["Camry", "toyotacamry|ещнщеф сфькн|ტოყოტა ცამრყ"],
+  ["Town & Country", "town and country|town & country"],
+  ["Leaf", "ниссан лиф|ნისან ლიფი"],
+  ["Q7", "ауди ку7|кью 7"],
+  ["Terrain", "джиэмси"],
+  ["Range Rover", "რეინჯ როვერი"],
+  ["Sonata", "хёндэ соната"],
   ["", "f350|honda camry|zzzz|camry tractor"],
 ])("finds %s", (models, queries) => {
   for (const query of queries.split("|")) {
@@ -114,6 +126,33 @@ test("says what it understood", () => {
     { kind: "unknown", value: "qqq" },
     { kind: "year", value: "2019–2021" },
   ]);
+});
+
+test("shows a name once, and a link that it cannot read as one word", () => {
+  const shown = (query: string) => search(query).understood.map(({ value }) => value);
+  expect(shown("ленд ровер")).toEqual(["Land Rover"]);
+  expect(shown("https://www.example.test/car/1")).toEqual(["https://www.example.test/car/1"]);
+});
+
+test("finds the sample lots, named as imports name them, by model alone or with its version", () => {
+  const market = indexWith(sampleLots(600, now), rates, now);
+  const find = (filters: object) => searchLots(market, { ...filters, page: 1 }, now.getTime());
+  for (const [model, trim, spellings] of [
+    ["530", "i", ["530", "530i", "530 I"]],
+    ["RX", "350", ["RX", "RX 350", "rx350"]],
+    ["C", "300", ["C-Class", "C 300", "c300"]],
+  ] as const) {
+    for (const spelling of spellings) {
+      for (const { items } of [find({ query: spelling }), find({ model: [spelling] })])
+        expect(distinct(items.map((lot) => `${lot.model}/${lot.trim}`))).toBe(`${model}/${trim}`);
+    }
+  }
+  expect(find({ query: "bmw 530i" }).understood.map(({ value }) => value)).toEqual(["BMW", "530i"]);
+  expect(find({ model: ["RX 450"] }).total).toBe(0);
+  expect(find({ model: ["RX 350"] }).facets.make).toEqual({ Lexus: find({ query: "rx" }).total });
+  expect(find({ make: ["Mercedes", "Chevy"] }).total).toBe(
+    find({ make: ["Mercedes-Benz", "Chevrolet"] }).total,
+  );
 });
 
 test("suggests completions with the totals that they find", () => {

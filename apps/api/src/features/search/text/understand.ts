@@ -25,6 +25,7 @@ const YEARS = new RegExp(
   String.raw`(?<!\d)(${YEAR})(?:\s*(?:\p{Pd}|\.\.|to|до|по)\s*(${YEAR}|\d\d)|\s*(\+))?(?!\d)`,
   "gu",
 );
+const LINK = /^(?:https?:\/\/|www\.)/i;
 const ANY_LATER_YEAR = 9999;
 /** Words past this many are not corrected, which bounds the work that one query can ask for. */
 const MOST_GUESSES = 6;
@@ -33,6 +34,11 @@ function takeIdentified(reading: Reading, { understood, slots }: Identified): vo
   reading.understood.push(understood);
   reading.slots = [...(reading.slots ?? []), ...slots];
   reading.known.push(understood.value);
+}
+
+function takeUnknown(reading: Reading, word: string): void {
+  reading.unknown.push(word);
+  reading.understood.push({ kind: "unknown", value: word });
 }
 
 /** Sets the years that the text names, and returns the rest of it. */
@@ -83,13 +89,16 @@ function takeNames(reading: Reading, matcher: NameMatcher, parts: string[]): voi
     }
     const match = exact ?? guess(part);
     if (!match) {
-      reading.unknown.push(part);
-      reading.understood.push({ kind: "unknown", value: part });
+      takeUnknown(reading, part);
       at++;
       continue;
     }
     // `grand cheroke` reaches one name in two steps, and shows it once.
-    if (lastName?.value.includes(match.label)) lastName.value = match.label;
+    const repeated = match.label.split(" / ").find((label) => lastName?.value.includes(label));
+    if (lastName && repeated && repeated.length > 1) lastName.value = repeated;
+    // The `i` of `530i` is a trim to the index, and part of the model's name to people.
+    else if (lastName && /^\d+ [a-z]{1,2}$/i.test(`${lastName.value} ${match.label}`))
+      lastName.value += match.label;
     else {
       lastName = { kind: "name", value: match.label };
       reading.understood.push(lastName);
@@ -113,11 +122,18 @@ export function understand(index: LotIndex, query = ""): Reading {
   const words = query.split(/\s+/).filter((word) => {
     const identified = identifyWord(index, word);
     if (identified) takeIdentified(reading, identified);
-    return !identified;
+    else if (LINK.test(word)) takeUnknown(reading, word);
+    else return true;
+    return false;
   });
 
   const parts = partsOf(takeYears(reading, words.join(" ")));
-  takeNames(reading, new NameMatcher(index.catalogue), parts);
+  const matcher = new NameMatcher(index.catalogue);
+  takeNames(
+    reading,
+    matcher,
+    parts.flatMap((part) => matcher.apart(part)),
+  );
   if (reading.years) {
     reading.understood.push({ kind: "year", value: describeYears(reading.years) });
     reading.known.push(describeYears(reading.years));

@@ -16,6 +16,7 @@ export const NICKNAMES = table({
   volkswagen: "vw фольц",
   mercedes: "merc mb мерс мерин მერსი",
   bmw: "beemer bimmer бумер бэха беха ბეემვე ბემვე",
+  hyundai: "хёндэ хендэ хенде",
   cadillac: "caddy",
   corvette: "vette",
   subaru: "subie",
@@ -40,5 +41,7 @@ export const TYPE_WORDS = table<VehicleType>({
   motorcycle: "motorcycle мотоцикл მოტოციკლი",
 });
 
-/** Words that people put around a year, a VIN or a lot number. */
-export const FILLERS = new Set("lot stock vin year лот вин г год года ლოტი წ წელი წლის".split(" "));
+/** Words that people put around a year, a VIN or a lot number, or in place of `&`. */
+export const FILLERS = new Set(
+  "and lot stock vin year лот вин г год года ლოტი წ წელი წლის".split(" "),
+);
