@@ -19,7 +19,8 @@ const watchItemSchema = z.object({
 });
 export type WatchItem = z.infer<typeof watchItemSchema>;
 
-const watchlistSchema = listOf(watchItemSchema);
+const watchlistSchema = listOf(watchItemSchema.extend({ userId: id }));
+export type Watchlist = z.infer<typeof watchlistSchema>;
 
 const watchDetailsSchema = z.object({
   note: watchNoteSchema.optional(),

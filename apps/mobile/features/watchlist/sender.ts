@@ -1,4 +1,4 @@
-import type { WatchItem } from "@car-auction/contract/watchlist";
+import type { Watchlist } from "@car-auction/contract/watchlist";
 import { SECOND } from "@car-auction/rules/time";
 import { WATCH_LIMITS } from "@car-auction/rules/watchlist";
 import { onlineManager, type QueryClient } from "@tanstack/react-query";
@@ -12,7 +12,7 @@ const LONGEST_WAIT = 30 * SECOND;
 
 interface Delivery {
   changes: Changes;
-  send(): Promise<{ items: WatchItem[] }>;
+  send(): Promise<Watchlist>;
 }
 
 /** Removals go first and together, since they make room in a full list. Then one star at a time. */

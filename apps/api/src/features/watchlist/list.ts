@@ -1,4 +1,4 @@
-import type { WatchItem } from "@car-auction/contract/watchlist";
+import type { Watchlist } from "@car-auction/contract/watchlist";
 import { hasEnded } from "@car-auction/rules/lot";
 import { sortBySale } from "@car-auction/rules/watchlist";
 import { eq, getTableColumns, sql } from "drizzle-orm";
@@ -10,7 +10,7 @@ import { watchItems } from "./tables";
 
 const relistings = alias(lots, "relistings");
 
-export async function listWatched(ctx: Context, userId: string): Promise<{ items: WatchItem[] }> {
+export async function listWatched(ctx: Context, userId: string): Promise<Watchlist> {
   const now = ctx.clock.now();
   const { userId: owner, ...starColumns } = getTableColumns(watchItems);
   const stars = await ctx.db
@@ -31,12 +31,13 @@ export async function listWatched(ctx: Context, userId: string): Promise<{ items
   }
   const lotsById = await readLotsAt(ctx, versions);
 
-  const items: WatchItem[] = [];
+  const items: Watchlist["items"] = [];
   for (const { lotId, addedAt, bidWhenAdded, note, targetPrice, relistedLotId } of stars) {
     const lot = lotsById.get(lotId);
     if (!lot) continue;
     const relisted = relistedLotId && lotsById.get(relistedLotId);
     items.push({
+      userId,
       lotId,
       addedAt: addedAt.toISOString(),
       bidWhenAdded,

@@ -1,4 +1,4 @@
-import type { WatchItem } from "@car-auction/contract/watchlist";
+import type { Watchlist } from "@car-auction/contract/watchlist";
 import type { Hono } from "hono";
 import type { Context, Tx } from "../../platform/context";
 import { inTransaction } from "../../platform/database/transaction";
@@ -12,7 +12,7 @@ import { readStanding } from "./standing";
 async function changeThenList(
   { ctx, user }: { ctx: Context; user: { id: string } },
   change: (tx: Tx, userId: string) => Promise<void>,
-): Promise<{ items: WatchItem[] }> {
+): Promise<Watchlist> {
   await inTransaction(ctx, (tx) => change(tx, user.id));
   return listWatched(ctx, user.id);
 }
