@@ -13,6 +13,8 @@ const deskBidSchema = bareBidSchema.extend({
   /** What to enter at the auction: the max, rounded down to the auction's own step. */
   auctionAmount: z.int(),
   placedAmount: z.int().nullable(),
+  /** The max that a rejection goes back to. Null for a first bid, which it cancels. */
+  earlierMax: z.int().nullable(),
   /** True for the running bid that a win or a counter-offer goes to. */
   leads: z.boolean(),
   /** True until the desk has passed the buyer's answer on to the seller. */

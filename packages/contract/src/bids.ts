@@ -25,7 +25,15 @@ export const bareBidSchema = z.object({
 });
 export type BareBid = z.infer<typeof bareBidSchema>;
 
-const bidSchema = bareBidSchema.extend({ lot: lotSchema });
+const quotedAsSchema = lotSchema.pick({ vehicleType: true, usState: true }).partial();
+export type QuotedAs = z.infer<typeof quotedAsSchema>;
+
+const bidSchema = bareBidSchema.extend({
+  lot: lotSchema,
+  /** A win is invoiced under these rates, for the lot with `quotedAs` in place of its own facts. */
+  rateVersionId: z.int(),
+  quotedAs: quotedAsSchema,
+});
 export type Bid = z.infer<typeof bidSchema>;
 
 const listedBidSchema = bidSchema.extend({ carId: id.nullable() });
@@ -45,7 +53,14 @@ export const bidsContract = {
     .input(z.object({ lotId: lotIdSchema }))
     .output(z.object({ bid: listedBidSchema.nullable() })),
   place: route("PUT", "/bids/{lotId}", "Set or raise the max bid on a lot")
-    .input(z.object({ lotId: lotIdSchema, maxAmount: positiveDollars }))
+    .input(
+      z.object({
+        lotId: lotIdSchema,
+        maxAmount: positiveDollars,
+        /** The rates that the buyer saw. The bid is refused if newer ones have been published. */
+        rateVersionId: z.int().optional(),
+      }),
+    )
     .output(bidSchema),
   answer: route("POST", "/bids/{id}/counter", "Accept or decline the seller's counter-offer")
     .input(

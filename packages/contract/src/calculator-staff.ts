@@ -2,14 +2,18 @@ import { RATE_TABLES } from "@car-auction/rules/rate-checks";
 import { FEE_PARTS } from "@car-auction/rules/rates";
 import { SOURCES } from "@car-auction/rules/vocabulary";
 import { z } from "zod";
-import { moment, pageOf, pageQuery, queryInt, route } from "./base";
-import { feeBandSchema, ratesSchema, rateVersionSchema, shippingRateSchema } from "./rates";
+import { moment, pageOf, pageQuery, route } from "./base";
+import {
+  feeBandSchema,
+  ratesSchema,
+  rateVersionSchema,
+  shippingRateSchema,
+  versionId,
+} from "./rates";
 
 export const RATE_SHEET_BYTES = 1024 * 1024;
 export const SHEET_FORMATS = ["csv", "xlsx"] as const;
 export type SheetFormat = (typeof SHEET_FORMATS)[number];
-
-const versionId = queryInt.min(1).max(1_000_000_000);
 
 export const rateNote = z.string().trim().max(200, "tooLong");
 

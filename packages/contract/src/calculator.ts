@@ -4,7 +4,7 @@ import { FUELS, SOURCES, US_STATES, VEHICLE_TYPES } from "@car-auction/rules/voc
 import { z } from "zod";
 import { day, dollars, done, id, listOf, moment, queryInt, route, text } from "./base";
 import { lotIdSchema } from "./lot";
-import { rateVersionSchema } from "./rates";
+import { rateVersionSchema, versionId } from "./rates";
 
 export { calculatorStaffContract } from "./calculator-staff";
 
@@ -58,6 +58,9 @@ export const calculatorContract = {
   rates: route("GET", "/calculator/rates", "The current version of the rates", {
     public: true,
   }).output(rateVersionSchema),
+  rateVersion: route("GET", "/calculator/rates/{id}", "The version that a bid was placed under")
+    .input(z.object({ id: versionId }))
+    .output(rateVersionSchema),
   quote: route("GET", "/calculator/quote", "The price delivered to Tbilisi", { public: true })
     .input(
       shipmentSchema.extend({
@@ -95,6 +98,7 @@ export const calculatorContract = {
 export const calculatorErrors = {
   NO_QUOTE: 422,
   TOO_MANY_QUOTES: 409,
+  RATES_CHANGED: 409,
   RATES_INVALID: 400,
   RATES_OUTDATED: 409,
   RATES_UNCHANGED: 409,

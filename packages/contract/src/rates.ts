@@ -1,7 +1,7 @@
 import { FEE_PARTS, type Rates } from "@car-auction/rules/rates";
 import { SOURCES, US_STATES, VEHICLE_TYPES } from "@car-auction/rules/vocabulary";
 import { z } from "zod";
-import { dollars, moment } from "./base";
+import { dollars, moment, queryInt } from "./base";
 
 export const MAX_FEE_BANDS = 600;
 export const MAX_SHIPPING_RATES = US_STATES.length * (VEHICLE_TYPES.length + 1);
@@ -67,3 +67,5 @@ export const rateVersionSchema = ratesSchema.extend({
   isSample: z.boolean(),
 });
 export type RateVersion = z.infer<typeof rateVersionSchema>;
+
+export const versionId = queryInt.min(1).max(1_000_000_000);

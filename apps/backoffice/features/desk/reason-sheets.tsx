@@ -42,17 +42,17 @@ function ReasonSheet({ means, onConfirm, children, ...sheet }: ReasonSheetProps)
 type BidSheetProps = LotSheetProps & { bid: DeskBid };
 
 export function RejectSheet({
-  bid: { id, maxAmount, placedAmount, buyer },
+  bid: { id, maxAmount, earlierMax, buyer },
   ...props
 }: BidSheetProps): ReactNode {
   const t = useT();
   const action = useAction(api.staff.bids.reject, { onSuccess: props.onClose });
-  const means = placedAmount ? "staff.bids.means.rejectRaise" : "staff.bids.means.cancel";
+  const means = earlierMax ? "staff.bids.means.rejectRaise" : "staff.bids.means.cancel";
   return (
     <ReasonSheet
       {...props}
       title={t("staff.bids.task.reject")}
-      means={t(means, { name: buyer.name, maxAmount, placedAmount })}
+      means={t(means, { name: buyer.name, maxAmount, earlierMax })}
       action={action}
       onConfirm={(reason) => action.mutate({ id, maxAmount, reason })}
     />

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { useBuyingPower } from "@/features/buying-power/queries";
 import { TopUpButton } from "@/features/buying-power/top-up-button";
 import { DeliveredPrice } from "@/features/calculator/delivered-price";
+import { useRateVersion } from "@/features/calculator/queries";
 import { LotRow } from "@/features/lot/lot-row";
 import { api } from "@/lib/api";
 import { closeBidSheet } from "./bid-sheet-store";
@@ -13,6 +14,7 @@ import { closeBidSheet } from "./bid-sheet-store";
 export function CounterSheet({ bid, answer }: { bid: Bid; answer: CounterAnswer }): ReactNode {
   const { t, format } = useLocale();
   const power = useBuyingPower().data;
+  const rates = useRateVersion(bid.rateVersionId).data;
   const action = useAction(api.bids.answer, {
     refresh: ["buyingPower", "wallet", "cars"],
     onSuccess() {
@@ -44,7 +46,9 @@ export function CounterSheet({ bid, answer }: { bid: Bid; answer: CounterAnswer 
         </Notice>
       )}
       <Text variant="muted">{t(`bids.counter.${answer}.means`)}</Text>
-      {accepts && <DeliveredPrice lot={bid.lot} bid={amount} />}
+      {accepts && rates && (
+        <DeliveredPrice lot={{ ...bid.lot, ...bid.quotedAs }} bid={amount} rates={rates} />
+      )}
     </ConfirmSheet>
   );
 }

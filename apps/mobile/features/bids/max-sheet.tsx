@@ -6,6 +6,7 @@ import { bidRangeOf, checkBidAmount, lowestLeadingBid } from "@car-auction/rules
 import { ActionError, Button, OfflineNotice, QueryFallback, Sheet, toast } from "@car-auction/ui";
 import { type ReactNode, useState } from "react";
 import { Keyboard } from "react-native";
+import { useRates } from "@/features/calculator/queries";
 import { LotRow } from "@/features/lot/lot-row";
 import { useLot } from "@/features/lot/queries";
 import { api } from "@/lib/api";
@@ -28,6 +29,7 @@ export function MaxSheet({ lot: opened, amount: given }: { lot: Lot; amount?: nu
   const lotQuery = useLot(opened.id);
   const lot = lotQuery.data ?? opened;
   const { situation, awaited } = useBidding(lot);
+  const rates = useRates();
   const [edited, setEdited] = useState(given === undefined ? null : format.usd(given));
   // Frozen, so that what the buyer is reading does not change under their thumb.
   const [confirming, setConfirming] = useState<{
@@ -44,6 +46,7 @@ export function MaxSheet({ lot: opened, amount: given }: { lot: Lot; amount?: nu
       return toast(t("bids.sheet.placedButOutbid"), { action: raise });
     },
     onError(error) {
+      if (errorCodeOf(error) === "RATES_CHANGED") void rates.refetch();
       // With no answer the confirmation stays, and its button repeats the same request.
       if (!(errorCodeOf(error) in bidsErrors)) return;
       setConfirming(null);
@@ -74,7 +77,13 @@ export function MaxSheet({ lot: opened, amount: given }: { lot: Lot; amount?: nu
         label={t("bids.sheet.confirm", { amount: confirming.amount })}
         busy={place.isPending}
         disabled={!online}
-        onPress={() => place.mutate({ lotId: lot.id, maxAmount: confirming.amount })}
+        onPress={() =>
+          place.mutate({
+            lotId: lot.id,
+            maxAmount: confirming.amount,
+            rateVersionId: rates.data?.id,
+          })
+        }
       />
       <Button
         small

@@ -2,6 +2,7 @@ import { serverNow, useLocale } from "@car-auction/client";
 import { fullQuoteFor, showQuote } from "@car-auction/rules/full-quote";
 import { lowestAllowedBid } from "@car-auction/rules/lot";
 import type { PricedLot } from "@car-auction/rules/pricing";
+import type { Rates } from "@car-auction/rules/rates";
 import { cn, Text } from "@car-auction/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -12,6 +13,8 @@ interface DeliveredPriceProps {
   lot: PricedLot;
   /** The lowest bid that the lot takes, unless given. */
   bid?: number;
+  /** The current rates, unless given. */
+  rates?: Rates;
   /** Two short lines, for a card. */
   compact?: boolean;
   /** On a blue fill. */
@@ -22,11 +25,13 @@ interface DeliveredPriceProps {
 export function DeliveredPrice({
   lot,
   bid = lowestAllowedBid(lot.currentBid),
+  rates: given,
   compact,
   onBlue,
 }: DeliveredPriceProps): ReactNode {
   const { t, format } = useLocale();
-  const rates = useRates().data;
+  const current = useRates().data;
+  const rates = given ?? current;
   if (!rates) return null;
   const quote = fullQuoteFor(rates, lot, bid, serverNow());
   const { total, withCustoms, withCustomsAtEdge } = showQuote(quote, null);

@@ -8,6 +8,11 @@ export function useRates(): UseQueryResult<RateVersion> {
   return useQuery(api.calculator.rates.queryOptions({ ...keepOffline }));
 }
 
+/** The rates that a bid was placed under. */
+export function useRateVersion(id: number): UseQueryResult<RateVersion> {
+  return useQuery(api.calculator.rateVersion.queryOptions({ input: { id } }));
+}
+
 export function useSavedQuotes(): UseQueryResult<{ items: SavedQuote[] }> {
   return useQuery(api.calculator.saved.queryOptions({ ...keepOffline }));
 }

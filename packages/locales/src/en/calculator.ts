@@ -8,6 +8,8 @@ export default {
   },
   errors: {
     NO_QUOTE: "No quote: a shipping rate from {{usState}} is missing for this type of vehicle.",
+    RATES_CHANGED:
+      "Our rates changed a moment ago. Check the new delivered price, then confirm again.",
     TOO_MANY_QUOTES: "You can keep {{limit, integer}} quotes. Remove one to save another.",
   },
   feePart: {

@@ -9,15 +9,18 @@ import {
   countDistinct,
   desc,
   eq,
+  gt,
   inArray,
   isNotNull,
   isNull,
   lte,
   min,
   not,
+  notExists,
   or,
   type SQL,
 } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import type { Context } from "../../platform/context";
 import { only, readPage } from "../../platform/database/orm";
 import { users } from "../account/tables";
@@ -25,6 +28,7 @@ import { toLot } from "../lots/service";
 import { type LotRow, lots } from "../lots/tables";
 import { isDecided } from "./reading";
 import { bidIsOpen, bidIsRunning, bids, saleResults } from "./tables";
+import { earlierTerms } from "./terms";
 import { toBareBid } from "./views";
 
 type WaitingQueue = Exclude<DeskQueue, "open" | "recorded">;
@@ -50,10 +54,15 @@ function inQueue(queue: Exclude<DeskQueue, "recorded">, now: Date): SQL | undefi
 function lotsInQueue(ctx: Context, queue: DeskQueue, page: number): Promise<LotPage> {
   const everyLot = ctx.db.select({ lot: lots }).from(lots);
   if (queue === "recorded") {
+    const later = alias(saleResults, "later");
+    const laterResults = ctx.db
+      .select()
+      .from(later)
+      .where(and(eq(later.lotId, lots.id), gt(later.id, saleResults.id), isNull(later.reversedAt)));
     return readPage(
       everyLot
         .innerJoin(saleResults, eq(saleResults.lotId, lots.id))
-        .where(isNull(saleResults.reversedAt))
+        .where(and(isNull(saleResults.reversedAt), notExists(laterResults)))
         .orderBy(desc(saleResults.id)),
       page,
     );
@@ -126,6 +135,7 @@ async function withBidsAndResults(ctx: Context, page: LotRow[]): Promise<DeskLot
         buyer,
         auctionAmount: auctionAmountFor(lot.source, bid.maxAmount),
         placedAmount: bid.placed?.maxAmount ?? null,
+        earlierMax: earlierTerms(bid)?.maxAmount ?? null,
         leads: bid === leader,
         hasAnswerToRelay: bid.queuedAt !== null && !isRunning(bid),
       })),

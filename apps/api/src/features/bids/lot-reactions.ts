@@ -6,6 +6,7 @@ import { type Notice, notify } from "../notifications/service";
 import { announceBids, endBid, saveBooks } from "./books";
 import { bidNotice } from "./notices";
 import { type BidRow, bidIsOpen, bids } from "./tables";
+import { queuedAgain } from "./terms";
 
 const saleMoved = ({ before, after }: LotChange): boolean =>
   before?.saleAt?.getTime() !== after.saleAt?.getTime();
@@ -30,6 +31,16 @@ function rescheduleNotices(change: LotChange, open: BidRow[]): Notice[] {
     );
 }
 
+function changedBy(change: LotChange, open: BidRow[], now: Date): BidRow[] {
+  if (change.after.status === "withdrawn") return open.map((bid) => endBid(bid, "withdrawn"));
+  // What the desk placed for a sale that has been held does not carry over to the next one.
+  const heldAt = change.before?.saleAt;
+  if (!heldAt || heldAt > now || !saleMoved(change)) return [];
+  const { saleAt } = change.after;
+  if (saleAt && saleAt <= now) return [];
+  return open.filter(isRunning).map((bid) => queuedAgain(bid, now));
+}
+
 /** Keeps open bids true to their lots, whether a file or the desk changed them. */
 export async function reactToLots(tx: Tx, changes: LotChange[]): Promise<void> {
   const relevant = changes.filter(mattersToBids);
@@ -45,10 +56,10 @@ export async function reactToLots(tx: Tx, changes: LotChange[]): Promise<void> {
     .filter(({ bids }) => bids.length > 0);
   await saveBooks(
     tx,
-    touched.map(({ change: { after: lot }, bids }) => ({
-      lot,
+    touched.map(({ change, bids }) => ({
+      lot: change.after,
       bids,
-      changed: lot.status === "withdrawn" ? bids.map((bid) => endBid(bid, "withdrawn")) : [],
+      changed: changedBy(change, bids, tx.clock.now()),
     })),
   );
   await notify(

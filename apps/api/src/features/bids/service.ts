@@ -12,4 +12,5 @@ export {
   lockBook,
   readHeld,
 } from "./reading";
+export { earlierTerms, unplacedTerms } from "./terms";
 export { toBareBid, toBid } from "./views";

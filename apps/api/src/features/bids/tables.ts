@@ -1,3 +1,4 @@
+import type { QuotedAs } from "@car-auction/contract/bids";
 import type { HoldCause } from "@car-auction/contract/buying-power";
 import type { BidStatus, EndReason, SaleOutcome } from "@car-auction/rules/bid-states";
 import type { LotStatus } from "@car-auction/rules/vocabulary";
@@ -52,6 +53,7 @@ export interface BidTerms {
   maxAmount: number;
   turn: number;
   rateVersionId: number;
+  quotedAs: QuotedAs;
 }
 
 /** A bid changes only while its lot is locked. */
@@ -65,9 +67,13 @@ export const bids = pgTable(
     turn: integer().notNull(),
     /** The rates that the buyer saw, and that the invoice for a win uses. */
     rateVersionId: integer().notNull(),
+    /** The lot's type and state as the buyer saw them priced, whatever a later file says. */
+    quotedAs: jsonb().$type<QuotedAs>().notNull().default({}),
     status: text().$type<BidStatus>().notNull(),
     /** The terms that the desk last placed at the auction. */
     placed: jsonb().$type<BidTerms>(),
+    /** Terms that a raise replaced before the desk had placed them, oldest first. */
+    overtaken: jsonb().$type<BidTerms[]>().notNull().default([]),
     /** Since when the desk has had a max to place, or an answer to pass on to the seller. */
     queuedAt: instant(),
     /** The last max that the auction refused, until the buyer bids again. */

@@ -24,5 +24,6 @@ export function toBareBid(bid: BidRow): BareBid {
 }
 
 export function toBid({ bid, lot }: BidWithLot): Bid {
-  return { ...toBareBid(bid), lot: toLot(lot) };
+  const { rateVersionId, quotedAs } = bid;
+  return { ...toBareBid(bid), rateVersionId, quotedAs, lot: toLot(lot) };
 }

@@ -7,7 +7,7 @@ import {
 import { api } from "../../platform/rpc";
 import { signedIn } from "../account/guard";
 import { listSavedQuotes, removeSavedQuote, saveQuote } from "./saved-quotes";
-import { currentRates, requireQuote } from "./service";
+import { currentRates, getRateVersion, requireQuote } from "./service";
 
 function inDollars(
   estimate?: CustomsEstimate | null,
@@ -19,6 +19,10 @@ function inDollars(
 
 export const quoteRoutes = {
   rates: api.calculator.rates.handler(({ context: { ctx } }) => currentRates(ctx)),
+
+  rateVersion: signedIn.calculator.rateVersion.handler(({ context: { ctx }, input }) =>
+    getRateVersion(ctx, input.id),
+  ),
 
   quote: api.calculator.quote.handler(async ({ context: { ctx }, input }) => {
     const rates = await currentRates(ctx);

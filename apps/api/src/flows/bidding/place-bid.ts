@@ -1,8 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { isRunning } from "@car-auction/rules/bid-states";
 import { type BidSituation, bidBarOf, checkBidAmount } from "@car-auction/rules/bids";
-import { type BidWithLot, isDecided, lockBook, saveBid } from "../../features/bids/service";
-import type { BidRow } from "../../features/bids/tables";
+import {
+  type BidWithLot,
+  isDecided,
+  lockBook,
+  saveBid,
+  unplacedTerms,
+} from "../../features/bids/service";
+import type { BidRow, BidTerms } from "../../features/bids/tables";
 import { currentRates } from "../../features/calculator/service";
 import { lockDeposit } from "../../features/wallet/service";
 import type { Context } from "../../platform/context";
@@ -14,12 +20,13 @@ interface BidRequest {
   userId: string;
   lotId: string;
   maxAmount: number;
+  rateVersionId?: number;
 }
 
 function blankBid(
   { userId, lotId }: BidRequest,
   now: Date,
-): Omit<BidRow, "maxAmount" | "turn" | "rateVersionId"> {
+): Omit<BidRow, keyof BidTerms | "overtaken"> {
   return {
     id: randomUUID(),
     userId,
@@ -61,11 +68,16 @@ export function placeBid(ctx: Context, request: BidRequest): Promise<BidWithLot>
       throw refusal(code, data);
     }
 
+    const rates = await currentRates(tx);
+    if (rates.id > (request.rateVersionId ?? rates.id)) throw refusal("RATES_CHANGED");
+
     const bid = await saveBid(tx, book, {
       ...(own ?? blankBid({ ...request, lotId: lot.id }, now)),
       maxAmount,
       turn: Math.max(0, ...book.bids.map(({ turn }) => turn)) + 1,
-      rateVersionId: (await currentRates(tx)).id,
+      rateVersionId: rates.id,
+      quotedAs: { vehicleType: lot.vehicleType, usState: lot.usState },
+      overtaken: own ? unplacedTerms(own) : [],
       queuedAt: own?.queuedAt ?? now,
       rejectedAmount: null,
       note: null,

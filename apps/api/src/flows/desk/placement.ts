@@ -1,7 +1,14 @@
 import { isOpen, isRunning } from "@car-auction/rules/bid-states";
 import { after, HOUR, MINUTE } from "@car-auction/rules/time";
-import { and, eq, isNotNull, isNull, lte } from "drizzle-orm";
-import { type BidWithLot, endBid, lockBid, saveBid } from "../../features/bids/service";
+import { and, eq, isNull, lte } from "drizzle-orm";
+import {
+  type BidWithLot,
+  earlierTerms,
+  endBid,
+  lockBid,
+  saveBid,
+  unplacedTerms,
+} from "../../features/bids/service";
 import { type BidRow, bidIsRunning, bids } from "../../features/bids/tables";
 import { lots } from "../../features/lots/tables";
 import type { Tx } from "../../platform/context";
@@ -27,15 +34,18 @@ export function markPlaced(tx: Tx, bidId: string, maxAmount: number): Promise<Bi
   return changeBid(tx, bidId, (bid) => {
     if (!isRunning(bid) || maxAmount > bid.maxAmount) throw refusal("BID_CHANGED");
     if (bid.placed && bid.placed.maxAmount >= maxAmount) return bid;
+    const placed = unplacedTerms(bid).find((terms) => terms.maxAmount === maxAmount);
+    if (!placed) throw refusal("BID_CHANGED");
     return {
       ...bid,
-      placed: { maxAmount, turn: bid.turn, rateVersionId: bid.rateVersionId },
+      placed,
+      overtaken: bid.overtaken.filter((terms) => terms.maxAmount > maxAmount),
       queuedAt: maxAmount === bid.maxAmount ? null : bid.queuedAt,
     };
   });
 }
 
-/** Goes back to the max that is at the auction, or cancels a bid that never got there. */
+/** Goes back to the max before the raise, which stays queued if unplaced, or cancels a first bid. */
 export function rejectBid(
   tx: Tx,
   { id, maxAmount, reason }: { id: string; maxAmount: number; reason: string },
@@ -43,8 +53,16 @@ export function rejectBid(
   return changeBid(tx, id, (bid) => {
     if (!isRunning(bid) || !bid.queuedAt || maxAmount !== bid.maxAmount)
       throw refusal("BID_CHANGED");
-    if (!bid.placed) return endBid(bid, "rejected", reason);
-    return { ...bid, ...bid.placed, queuedAt: null, rejectedAmount: maxAmount, note: reason };
+    const earlier = earlierTerms(bid);
+    if (!earlier) return endBid(bid, "rejected", reason);
+    return {
+      ...bid,
+      ...earlier,
+      overtaken: bid.overtaken.slice(0, -1),
+      queuedAt: earlier === bid.placed ? null : bid.queuedAt,
+      rejectedAmount: maxAmount,
+      note: reason,
+    };
   });
 }
 
@@ -73,7 +91,8 @@ export const cancelUnplacedBids: Sweep = {
       .innerJoin(lots, eq(lots.id, bids.lotId))
       .where(
         and(
-          isNotNull(bids.queuedAt),
+          // A reversal queues a bid after its sale, and staff then need time for the right result.
+          lte(bids.queuedAt, salesOverBefore),
           isNull(bids.placed),
           bidIsRunning,
           lte(lots.saleAt, salesOverBefore),
@@ -82,8 +101,8 @@ export const cancelUnplacedBids: Sweep = {
     for (const { id } of missed) {
       await inTransaction(ctx, async (tx) => {
         const { book, bid } = await lockBid(tx, id);
-        const { saleAt } = book.lot;
-        if (!isRunning(bid) || bid.placed || !saleAt || saleAt > salesOverBefore) return;
+        const isOver = [book.lot.saleAt, bid.queuedAt].every((at) => at && at <= salesOverBefore);
+        if (!isRunning(bid) || bid.placed || !isOver) return;
         await saveBid(tx, book, endBid(bid, "never_placed"));
       });
     }

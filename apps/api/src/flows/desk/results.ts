@@ -45,6 +45,19 @@ async function standingResult(tx: Tx, book: Book): Promise<SaleResultRow | undef
   return result;
 }
 
+function repeats(earlier: SaleResultRow, book: Book, given: SaleResult): boolean {
+  const { outcome, amount, bidId, deadline } = given;
+  if (earlier.outcome !== outcome || earlier.amount !== amount) return false;
+  if (outcome === "lost") return true;
+  const chosen = book.bids.find(
+    (bid) => bid.resultId === earlier.id && (bid.price ?? bid.counterAmount) !== null,
+  );
+  if (bidId && bidId !== chosen?.id) return false;
+  return (
+    outcome === "won" || !deadline || deadline.getTime() === chosen?.counterDeadline?.getTime()
+  );
+}
+
 function chooseBid(
   running: BidRow[],
   { outcome, bidId }: SaleResult,
@@ -73,7 +86,7 @@ export async function recordResult(tx: Tx, lotId: string, given: SaleResult): Pr
 
   if (isDecided(book)) {
     const earlier = await standingResult(tx, book);
-    if (earlier?.outcome === outcome && earlier.amount === amount) return { lot };
+    if (earlier && repeats(earlier, book, { ...given, amount })) return { lot };
     throw refusal("RESULT_ALREADY_RECORDED");
   }
   if (lot.status === "withdrawn") throw refusal("LOT_WITHDRAWN");

@@ -21,12 +21,16 @@ export async function awardLot(
   others: BidRow[] = [],
 ): Promise<BidRow> {
   const { lot } = book;
-  const { userId, rateVersionId } = winner;
+  const { userId, rateVersionId, quotedAs } = winner;
   await lockDeposit(tx, userId);
   const saved = await saveBook(tx, book, [...others, { ...winner, status: "won", price }]);
 
   const car = await createCar(tx, { userId, bidId: winner.id, lot, price });
-  const { lines, needsShipping } = await invoiceLinesFor(tx, { rateVersionId, lot, price });
+  const { lines, needsShipping } = await invoiceLinesFor(tx, {
+    rateVersionId,
+    lot: { ...lot, ...quotedAs },
+    price,
+  });
   const invoice = await createInvoice(tx, {
     userId,
     carId: car.id,

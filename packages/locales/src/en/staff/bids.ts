@@ -117,7 +117,7 @@ export default {
       "The lot is listed and takes bids until one hour before this time. Open bids stand, and their buyers are told.",
     price: "Buyers with a lower max are told that they were outbid.",
     withdraw: "Every open bid on this lot is cancelled for good, and its buyer is told.",
-    rejectRaise: "{{name}}: the max goes back from {{maxAmount, usd}} to {{placedAmount, usd}}.",
+    rejectRaise: "{{name}}: the max goes back from {{maxAmount, usd}} to {{earlierMax, usd}}.",
     cancel: "{{name}}: the bid of {{maxAmount, usd}} is cancelled for good.",
     won: "The buyer gets the car and its invoice. Other bids on the lot are lost.",
     lost: "Every bid on the lot ends, which frees its buying power.",
