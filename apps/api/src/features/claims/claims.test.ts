@@ -4,7 +4,7 @@ import { DAY, HOUR } from "@car-auction/rules/time";
 import { eq } from "drizzle-orm";
 import { afterAll, describe, expect, test } from "vitest";
 import { addCar } from "../../testing/cars";
-import { upload } from "../../testing/media";
+import { samplePhoto, upload } from "../../testing/media";
 import { pdfText } from "../../testing/pdf";
 import { clientFor, startTestServer } from "../../testing/server";
 import { readBalance } from "../wallet/service";
@@ -91,6 +91,25 @@ describe("filing", () => {
       id: first.id,
       messages: [{ text: "The hood is dented." }, { text: "The roof too." }],
     });
+  });
+
+  test("a draft sent again keeps each photo and fact added since, and doubles none", async () => {
+    const { buyer, file } = await filed();
+    const clientId = randomUUID();
+    const [hood, roof] = [await samplePhoto(), await samplePhoto()];
+    await file({ clientId, photos: [await upload(buyer, hood)] });
+    // After a restart the app uploads the draft's photos anew.
+    const photos = [await upload(buyer, hood), await upload(buyer, roof)];
+    const changes = { clientId, photos, amount: 900, areas: ["roof"] };
+    await file(changes);
+    const claim = await file({ ...changes, description: "The roof too." });
+
+    expect(claim).toMatchObject({ amount: 900, areas: ["roof"] });
+    expect(claim.messages.map(({ text, photos }) => [text, photos.length])).toEqual([
+      ["The hood is dented.", 1],
+      ["", 1],
+      ["The roof too.", 0],
+    ]);
   });
 
   test("another buyer finds no such claim", async () => {

@@ -9,34 +9,62 @@ import {
   wholeDaysBetween,
 } from "@car-auction/rules/claims";
 import { and, eq, gt } from "drizzle-orm";
-import { announce } from "../../platform/changes";
+import { announce, STAFF } from "../../platform/changes";
 import type { Tx } from "../../platform/context";
 import { only } from "../../platform/database/orm";
 import { refusal } from "../../platform/errors";
 import { describeCar, lockCar, requireLiveCar } from "../cars/service";
 import type { CarRow } from "../cars/tables";
+import { withoutRepeatsOf } from "../media/service";
 import { type ClaimMessageRow, type ClaimRow, claimMessages, claims } from "./tables";
-import { acceptMessage, appendEntry, findSent, getClaim, lockClaim } from "./thread";
+import { acceptMessage, appendEntry, findSent, getClaim, listMessages, lockClaim } from "./thread";
 
 async function delayEvidenceOf(tx: Tx, car: CarRow): Promise<DelayEvidence> {
   const { stage, stageAt, events } = await describeCar(tx, car);
   return { stage, events, daysInStage: wholeDaysBetween(stageAt, tx.clock.now()) };
 }
 
-/** The first try arrived but its answer was lost. Words changed since then join the thread. */
-async function amendClaim(tx: Tx, claim: ClaimRow, form: NewClaim): Promise<ClaimRow> {
-  const { description: text, photos, clientId } = form;
-  if (text === claim.description) return claim;
-  await writeToStaff(tx, claim.userId, { id: claim.id, text, photos, clientId });
-  return getClaim(tx, claim.id);
+/** What the form says besides its words and photos, with the evidence that its type calls for. */
+async function factsOf(
+  tx: Tx,
+  car: CarRow,
+  { type, amount, areas, missingItems }: NewClaim,
+): Promise<Pick<ClaimRow, "type" | "amount" | "areas" | "missingItems" | "delay">> {
+  return {
+    type,
+    amount: amount ?? null,
+    areas: DAMAGE_AREAS.filter((area) => type === "damage" && areas.includes(area)),
+    missingItems: MISSING_ITEMS.filter(
+      (item) => type === "missing_item" && missingItems.includes(item),
+    ),
+    delay: type === "delay" ? await delayEvidenceOf(tx, car) : null,
+  };
+}
+
+/** The first try arrived but its answer was lost. What the draft gained since joins the claim. */
+async function amendClaim(tx: Tx, car: CarRow, id: string, form: NewClaim): Promise<ClaimRow> {
+  const claim = await lockClaim(tx, id);
+  const said = (await listMessages(tx, id)).filter(({ from }) => from === "user");
+  const text = said.some((message) => message.text === form.description) ? "" : form.description;
+  const shown = said.flatMap(({ photoIds }) => photoIds);
+  const photos = await withoutRepeatsOf(tx, shown, form.photos);
+  if (text !== "" || photos.length > 0) await writeToStaff(tx, claim.userId, { id, text, photos });
+  if (!isClosed(claim.status)) {
+    await tx.db
+      .update(claims)
+      .set(await factsOf(tx, car, form))
+      .where(eq(claims.id, id));
+    announce(tx, [claim.userId, STAFF], "claims");
+  }
+  return getClaim(tx, id);
 }
 
 export async function fileClaim(tx: Tx, userId: string, form: NewClaim): Promise<ClaimRow> {
-  const { type, description, photos } = form;
+  const { description, photos } = form;
   const car = requireLiveCar(await lockCar(tx, form.carId, userId));
   const earlier = await tx.db.select().from(claims).where(eq(claims.carId, car.id));
   const repeated = earlier.find((claim) => claim.clientId === form.clientId);
-  if (repeated) return amendClaim(tx, repeated, form);
+  if (repeated) return amendClaim(tx, car, repeated.id, form);
   if (earlier.length >= CLAIM_LIMITS.perCar) {
     throw refusal("TOO_MANY_CLAIMS", { limit: CLAIM_LIMITS.perCar });
   }
@@ -49,14 +77,8 @@ export async function fileClaim(tx: Tx, userId: string, form: NewClaim): Promise
         carId: car.id,
         carName: car.name,
         clientId: form.clientId,
-        type,
         description,
-        amount: form.amount,
-        areas: DAMAGE_AREAS.filter((area) => type === "damage" && form.areas.includes(area)),
-        missingItems: MISSING_ITEMS.filter(
-          (item) => type === "missing_item" && form.missingItems.includes(item),
-        ),
-        delay: type === "delay" ? await delayEvidenceOf(tx, car) : null,
+        ...(await factsOf(tx, car, form)),
         status: "open",
         createdAt: now,
         updatedAt: now,

@@ -63,6 +63,21 @@ export async function attachUploads(
   return ids;
 }
 
+/** The URLs that are none of the held files, nor the same bytes uploaded again. */
+export async function withoutRepeatsOf(
+  ctx: Context,
+  heldIds: string[],
+  urls: string[],
+): Promise<string[]> {
+  const rows = await ctx.db
+    .select({ id: media.id, uploadHash: media.uploadHash })
+    .from(media)
+    .where(inArray(media.id, [...heldIds, ...urls.flatMap((url) => mediaIdOf(url) ?? [])]));
+  const hashes = new Map(rows.map(({ id, uploadHash }) => [id, uploadHash ?? id]));
+  const held = new Set(heldIds.map((id) => hashes.get(id)));
+  return urls.filter((url) => !held.has(hashes.get(mediaIdOf(url) ?? "")));
+}
+
 /** Lets go of a file. With no use left it returns to its uploader, and is cleared in time. */
 export async function releaseFile(tx: Tx, mediaId: string): Promise<void> {
   const nextOwner = sql`case when ${media.uses} = 1 then ${media.uploaderId} end`;
