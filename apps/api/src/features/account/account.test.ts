@@ -60,6 +60,19 @@ test("a code lasts ten minutes, and five are sent an hour", async () => {
   });
 });
 
+test("a mail outage neither voids the code already sent nor uses up the sends", async () => {
+  const email = "outage@example.test";
+  const code = await mailedCode(email);
+  mailbox.outage.on = true;
+  const answers = [];
+  for (let tries = 0; tries < 5; tries++)
+    await requestCode({ email }).catch((error) => answers.push(error.code));
+  mailbox.outage.on = false;
+  expect(answers).toEqual(Array(5).fill("MAIL_FAILED"));
+  expect(await verifyCode({ email, code })).toHaveProperty("token");
+  expect(await requestCode({ email })).toEqual({ ok: true });
+});
+
 test("signing out revokes the token and ends its event stream", async () => {
   const { api } = await server.buyer();
   const events = await api.system.events();
@@ -117,4 +130,13 @@ test("a session expires", async () => {
   const { api } = await server.buyer();
   server.clock.advance(91 * DAY);
   await expect(api.account.me()).rejects.toMatchObject({ code: "UNAUTHORIZED" });
+});
+
+test("opening the app renews a buyer's session, but not a staff member's", async () => {
+  const [buyer, staff] = [await server.buyer(), await server.staff()];
+  server.clock.advance(10 * DAY);
+  await Promise.all([buyer.api.account.me(), staff.api.account.me()]);
+  server.clock.advance(85 * DAY);
+  expect(await buyer.api.account.me()).toMatchObject({ id: buyer.id });
+  await expect(staff.api.account.me()).rejects.toMatchObject({ code: "UNAUTHORIZED" });
 });

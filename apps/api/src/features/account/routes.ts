@@ -2,12 +2,12 @@ import type { User } from "@car-auction/contract/account";
 import { inTransaction } from "../../platform/database/transaction";
 import { refusal } from "../../platform/errors";
 import { api, type RequestContext } from "../../platform/rpc";
-import { isBackOffice, writeCookie } from "./credentials";
+import { isBackOffice, readToken, writeCookie } from "./credentials";
 import { redeemCode, sendCode } from "./email-codes";
 import { signedIn } from "./guard";
 import { beginProviderSignIn, finishProviderSignIn, providerOf } from "./provider-sign-in";
 import { findOrCreateUser, toUser, updateUser } from "./service";
-import { endSession, openSession } from "./sessions";
+import { endSession, openSession, renewSession } from "./sessions";
 import type { UserRow } from "./tables";
 
 async function admit(
@@ -52,7 +52,12 @@ export const accountRoutes = {
     return { ok: true };
   }),
 
-  me: signedIn.account.me.handler(({ context }) => toUser(context.user)),
+  me: signedIn.account.me.handler(async ({ context }) => {
+    const expiresAt = await renewSession(context.ctx, context.session);
+    const token = readToken(context.headers, false);
+    if (expiresAt && token) writeCookie(context, token, expiresAt);
+    return toUser(context.user);
+  }),
 
   update: signedIn.account.update.handler(({ context: { ctx, user }, input }) =>
     inTransaction(ctx, async (tx) => toUser(await updateUser(tx, user.id, input))),

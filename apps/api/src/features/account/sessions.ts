@@ -4,6 +4,7 @@ import { eq, lt } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import { defineChannel, onMissedMessages } from "../../platform/channels";
 import { type Context, perServer, type Tx } from "../../platform/context";
+import { inTransaction } from "../../platform/database/transaction";
 import type { Sweep } from "../../platform/sweeps";
 import { providerAttempts, sessions, signInCodes, type UserRow, users } from "./tables";
 
@@ -32,12 +33,15 @@ const cacheOf = perServer((ctx) => {
   return cache;
 });
 
+const expiryFor = (ctx: Context, user: UserRow): Date =>
+  after(ctx.clock.now(), (user.staffRoles.length > 0 ? 14 : 90) * DAY);
+
 export async function openSession(
   ctx: Context,
   user: UserRow,
 ): Promise<{ token: string; expiresAt: Date }> {
   const token = randomBytes(32).toString("base64url");
-  const expiresAt = after(ctx.clock.now(), (user.staffRoles.length > 0 ? 14 : 90) * DAY);
+  const expiresAt = expiryFor(ctx, user);
   await ctx.db.insert(sessions).values({ tokenHash: hashToken(token), userId: user.id, expiresAt });
   return { token, expiresAt };
 }
@@ -56,6 +60,21 @@ export async function findSession(ctx: Context, token: string): Promise<Session 
     if (session && cache.changes === changesBefore) cache.known.set(tokenHash, session);
   }
   return session && session.expiresAt > ctx.clock.now() ? session : null;
+}
+
+/**
+ * Extends a buyer's session, at most once a day: its end would stop the phone's pushes and clear
+ * its drafts without warning. Returns the new expiry, if any.
+ */
+export async function renewSession(ctx: Context, session: Session): Promise<Date | null> {
+  const { user, tokenHash } = session;
+  const expiresAt = expiryFor(ctx, user);
+  if (user.staffRoles.length > 0 || expiresAt < after(session.expiresAt, DAY)) return null;
+  await inTransaction(ctx, async (tx) => {
+    await tx.db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
+    accountChanged.send(tx, { userId: user.id });
+  });
+  return expiresAt;
 }
 
 export async function endSession(tx: Tx, session: Session): Promise<void> {
