@@ -40,7 +40,7 @@ export async function fetchModelNames(
   return [...new Set(modelsReply.parse(reply).results.map(({ model }) => model))];
 }
 
-/** `model` must be spelt as in {@link fetchModelNames}. */
+/** `model` must be spelt as NHTSA does: any other spelling finds nothing. */
 export async function fetchRecalls(
   baseUrl: string,
   make: string,

@@ -23,16 +23,19 @@ const photoListsOf = perServer(
     }),
 );
 
-/** The auction's full list where it can be had, else the photos that the lot file named. */
-async function auctionUrls(ctx: Context, lot: LotRow): Promise<string[]> {
+/** The auction's full list, or the photos that the lot file named. Throws if the list fails. */
+async function listedUrls(ctx: Context, lot: LotRow): Promise<string[]> {
   if (lot.photoSource?.kind !== "auction") return [];
   const { urls, listUrl } = lot.photoSource;
-  if (!listUrl || !mayFetch(ctx, listUrl)) return urls;
-  const listed = await photoListsOf(ctx)
-    .fetch(listUrl)
-    .catch(() => undefined);
+  const listed = listUrl && mayFetch(ctx, listUrl) ? await photoListsOf(ctx).fetch(listUrl) : [];
   return listed?.length ? listed : urls;
 }
+
+const namedUrls = ({ photoSource }: LotRow): string[] =>
+  photoSource?.kind === "auction" ? photoSource.urls : [];
+
+const auctionUrls = (ctx: Context, lot: LotRow): Promise<string[]> =>
+  listedUrls(ctx, lot).catch(() => namedUrls(lot));
 
 export async function countLotPhotos(ctx: Context, lot: LotRow): Promise<number> {
   const fetchable = (await auctionUrls(ctx, lot)).filter((url) => mayFetch(ctx, url));
@@ -89,17 +92,23 @@ export async function readLotPhoto(
   );
 }
 
-/** All of a lot's photos as JPEGs, with no placeholder. Throws when the auction fails, for a retry. */
+/** A lot's photos as JPEGs, with no placeholder, and whether the auction failed to give any. */
 export async function readLotPhotos(
   ctx: Context,
   lot: LotRow,
   size: PhotoSize = "full",
-): Promise<Jpeg[]> {
-  const photos: Jpeg[] = [];
-  const count = await countLotPhotos(ctx, lot);
+): Promise<{ photos: Jpeg[]; complete: boolean }> {
+  const read = { photos: [] as Jpeg[], complete: true };
+  const noteFailure = (err: unknown): null => {
+    ctx.log.debug({ err }, "could not fetch a lot photo");
+    read.complete = false;
+    return null;
+  };
+  const urls = (await listedUrls(ctx, lot).catch(noteFailure)) ?? namedUrls(lot);
+  const count = lot.photoSource?.kind === "drawn" ? lot.photoCount : urls.length;
   for (let position = 0; position < count; position++) {
-    const photo = await readLotPhoto(ctx, lot, position, size);
-    if (photo) photos.push(photo);
+    const photo = await readLotPhoto(ctx, lot, position, size).catch(noteFailure);
+    if (photo) read.photos.push(photo);
   }
-  return photos;
+  return read;
 }

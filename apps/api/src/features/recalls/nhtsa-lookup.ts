@@ -29,17 +29,25 @@ const PARTS: [RegExp, RecallPart][] = [
   [/^(FORWARD COLLISION|LANE DEPARTURE|ELECTRONIC STABILITY|TRACTION|VEHICLE SPEED)/, "driverAids"],
 ];
 
-const wordsOf = (name: string): string[] => name.toUpperCase().split(/[^A-Z0-9]+/);
+/** Words for a drive, body or weight class. Any other, as in `COROLLA CROSS`, makes another car. */
+const VARIANT_WORD =
+  /^(HYBRID|PLUG|IN|PRIME|P?HEV|B?EV|ELECTRIC|GAS|DIESEL|[24AFR]WD|SEDAN|COUPE|CONVERTIBLE|HATCHBACK|WAGON|(SUPER)?(CREW|CAB)|SUPER|REGULAR|[2-5]DR|[1-5]500(HD)?)$/;
+
+const wordsOf = (name: string): string[] => name.toUpperCase().match(/[A-Z0-9]+/g) ?? [];
 
 /** NHTSA's names for the model: itself, however punctuated, then its variants (`CR-V HYBRID`). */
 function namesFor(model: string, known: string[]): string[] {
   const wanted = wordsOf(model).join("");
-  const startsWithModel = (name: string): boolean =>
-    wordsOf(name).some((_, last, words) => words.slice(0, last + 1).join("") === wanted);
-  return known
-    .filter(startsWithModel)
-    .toSorted((a, b) => a.length - b.length)
-    .slice(0, MAX_MODEL_NAMES);
+  const isVariant = (name: string): boolean =>
+    wordsOf(name).some(
+      (_, last, words) =>
+        words.slice(0, last + 1).join("") === wanted &&
+        words.slice(last + 1).every((word) => VARIANT_WORD.test(word)),
+    );
+  const variants = known.filter(isVariant).toSorted((a, b) => a.length - b.length);
+  // The list may hold only variants that the recall call refuses, while the plain name works.
+  const plain = variants.find((name) => wordsOf(name).join("") === wanted) ?? model.toUpperCase();
+  return [...new Set([plain, ...variants])].slice(0, MAX_MODEL_NAMES);
 }
 
 function toRecall(reported: NhtsaRecall): Recall {

@@ -1,12 +1,17 @@
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { readdir } from "node:fs/promises";
 import { createServer } from "node:http";
 import { join } from "node:path";
+import { mediaIdOf } from "@car-auction/rules/media";
 import { DAY } from "@car-auction/rules/time";
 import { isVin, vinCheckDigit } from "@car-auction/rules/vin";
 import sharp from "sharp";
 import { afterAll, expect, test } from "vitest";
 import { sampleLots } from "../../demo/sample-lots";
+import { copyAuctionPhotos } from "../../features/cars/auction-photos";
+import { createCar } from "../../features/cars/service";
+import { inTransaction } from "../../platform/database/transaction";
 import { addLot } from "../../testing/lots";
 import { startTestServer } from "../../testing/server";
 
@@ -20,6 +25,7 @@ const noisy = {
 const photo = await sharp({ create: noisy }).jpeg().toBuffer();
 const asked = [];
 let nhtsaIsDown = false;
+let listIsDown = false;
 
 const recall = (campaign, date, component) => ({
   NHTSACampaignNumber: campaign,
@@ -33,6 +39,14 @@ const RECALLS = {
     recall("21V001000", "03/11/2021", "SEAT BELTS:REAR/OTHER"),
     recall("23V002000", "18/12/2023", "EQUIPMENT"),
   ],
+  COROLLA: [recall("22V003000", "01/02/2022", "STEERING")],
+  "COROLLA CROSS": [recall("22V004000", "01/02/2022", "AIR BAGS")],
+  "F-150": [recall("22V005000", "01/02/2022", "ENGINE")],
+};
+const MODELS = {
+  Honda: ["CR-V", "CR-V", "CR-V HYBRID", "CR-V SPECIAL", "CRF450"],
+  Toyota: ["COROLLA", "COROLLA CROSS"],
+  Ford: ["F-150 (SUPER CREW) GAS"],
 };
 
 /** Answers in the shapes of NHTSA's and Copart's real replies. */
@@ -41,6 +55,8 @@ const outside = createServer((request, reply) => {
   const json = (status, body) => reply.writeHead(status).end(JSON.stringify(body));
   const link = (name, isHdImage) => ({ url: `${origin}/${name} `, isThumbNail: false, isHdImage });
   asked.push(pathname);
+  if (pathname === "/gone.jpg") return reply.writeHead(404).end();
+  if (pathname === "/list" && listIsDown) return reply.writeHead(503).end();
   if (pathname === "/list") {
     return json(200, {
       lotImages: [
@@ -54,12 +70,8 @@ const outside = createServer((request, reply) => {
   if (pathname.endsWith(".jpg")) return reply.end(photo);
   if (nhtsaIsDown) return reply.writeHead(504).end("<html>Gateway Timeout</html>");
   if (pathname === "/products/vehicle/models") {
-    return json(200, {
-      count: 5,
-      results: ["CR-V", "CR-V", "CR-V HYBRID", "CR-V SPECIAL", "CRF450"].map((model) => ({
-        model,
-      })),
-    });
+    const results = MODELS[searchParams.get("make")].map((model) => ({ model }));
+    return json(200, { count: results.length, results });
   }
   const results =
     (pathname === "/recalls/recallsByVehicle" && RECALLS[searchParams.get("model")]) || [];
@@ -82,6 +94,14 @@ async function picture(path) {
   const { width } = await sharp(await reply.bytes()).metadata();
   return { width, isPlaceholder: reply.headers.get("cache-control").endsWith("=60") };
 }
+
+test.each([
+  ["Toyota", "Corolla", "22V003000"],
+  ["Ford", "F-150", "22V005000"],
+])("a %s %s gets its own recalls and no other model's", async (make, model, campaign) => {
+  const lot = await addLot(server.ctx, { make, model });
+  expect((await api.lots.recalls({ id: lot.id })).items).toMatchObject([{ campaign }]);
+});
 
 test("recalls match the model however it is spelt, once each, newest first", async () => {
   const lot = await addLot(server.ctx, { make: "Honda", model: "CRV" });
@@ -131,6 +151,31 @@ test("the photo cache keeps within its size", async () => {
   await expect
     .poll(async () => (await readdir(join(server.dataDir, "photo-cache"))).length)
     .toBeLessThan(3);
+});
+
+/** A won car, and a try at copying its photos that answers with how many are kept by then. */
+async function wonWith(urls, listUrl) {
+  const buyer = await server.buyer();
+  const win = { userId: buyer.id, bidId: randomUUID(), lot: await auctionLot(urls, listUrl) };
+  const car = await inTransaction(server.ctx, (tx) => createCar(tx, { ...win, price: 1000 }));
+  return async () => {
+    await copyAuctionPhotos.run(server.ctx, { carId: car.id }).catch(() => {});
+    return (await buyer.api.cars.get({ id: car.id })).photos.filter(mediaIdOf).length;
+  };
+}
+
+test("a car won while the auction's list is down still gets all of its photos", async () => {
+  listIsDown = true;
+  const copy = await wonWith([`${origin}/first.jpg`], `${origin}/list?won`);
+  await copy();
+  listIsDown = false;
+  expect(await copy()).toBe(2);
+});
+
+test("a photo that the auction has lost does not cost a won car the others", async () => {
+  const copy = await wonWith([`${origin}/gone.jpg`, `${origin}/first.jpg`]);
+  server.clock.advance(DAY);
+  expect(await copy()).toBe(1);
 });
 
 test("sample lots have distinct ids and valid VINs", () => {
