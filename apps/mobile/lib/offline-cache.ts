@@ -30,6 +30,14 @@ function withFirstPagesOnly(query: StoredQuery): StoredQuery {
   return { ...query, state: { ...query.state, data } };
 }
 
+/** Browsing piles these up by the dozen. */
+const BROWSED = /^(lots|search)\.|^(reports\.preview|bids\.forLot)$/;
+
+/** The latest first, with the buyer's own bids, cars, money and reports ahead of what was browsed. */
+function rank({ queryKey: [path], state }: StoredQuery): number {
+  return state.dataUpdatedAt + (BROWSED.test([path].flat().join(".")) ? 0 : KEPT_FOR);
+}
+
 /** One storage entry per query, rewritten only when its data changes. */
 function createPersister(userId: string, version: string): Persister {
   const prefix = accountKey(userId, "query:");
@@ -41,9 +49,6 @@ function createPersister(userId: string, version: string): Persister {
     const kept = new Set<string>();
     const changed: [string, string][] = [];
     let total = 0;
-    // A list has no input; keep those ahead of the single lots and searches that pile up.
-    const rank = (query: StoredQuery): number =>
-      query.state.dataUpdatedAt + (query.queryHash.includes('"input"') ? 0 : KEPT_FOR);
     for (const query of [...queries].sort((a, b) => rank(b) - rank(a)).slice(0, MAX_QUERIES)) {
       const key = keyOf(query);
       const known = written.get(key);

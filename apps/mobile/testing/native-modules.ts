@@ -38,7 +38,12 @@ jest.mock("expo-notifications", () => {
     AndroidImportance: { HIGH: 6 },
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
-    getPermissionsAsync: jest.fn(async () => ({ status: "undetermined", granted: false })),
+    getPermissionsAsync: jest.fn(async () => ({
+      // As each system answers before it has asked.
+      status: require("react-native").Platform.OS === "android" ? "denied" : "undetermined",
+      granted: false,
+      canAskAgain: true,
+    })),
     requestPermissionsAsync: jest.fn(async () => ({ status: "granted", granted: true })),
     getDevicePushTokenAsync: jest.fn(async () => ({ data: "0a1b2c" })),
     getLastNotificationResponse: jest.fn(() => null),

@@ -17,6 +17,9 @@ export function createSystemGateway(channelName: string): PushGateway {
     }),
   });
 
+  // Asked once: closing the system's dialog brings the app to the front, which registers again.
+  let answer: Promise<Notifications.NotificationPermissionsStatus> | undefined;
+
   return {
     async register() {
       // Android asks for permission only once a channel exists.
@@ -27,8 +30,10 @@ export function createSystemGateway(channelName: string): PushGateway {
         });
       }
       const known = await Notifications.getPermissionsAsync();
-      const { granted } =
-        known.status === "undetermined" ? await Notifications.requestPermissionsAsync() : known;
+      // Android 13 reports "denied", not "undetermined", before it has ever asked.
+      const shouldAsk = !known.granted && known.canAskAgain;
+      if (shouldAsk) answer ??= Notifications.requestPermissionsAsync();
+      const { granted } = shouldAsk && answer ? await answer : known;
       return granted ? (await Notifications.getDevicePushTokenAsync()).data : null;
     },
 
