@@ -8,11 +8,11 @@ import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { BuyerLink } from "@/features/shell/links";
 import { api } from "@/lib/api";
 import { AddEvent } from "./add-event";
 import { CarDocuments, CarPhotos } from "./car-files";
 import { TakeBack } from "./take-back";
-import { BuyerLink } from "./text-link";
 
 function Journey({ car }: { car: CarDetail }): ReactNode {
   const t = useT();

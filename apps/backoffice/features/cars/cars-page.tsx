@@ -8,10 +8,10 @@ import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { BuyerLink, TextLink } from "@/features/shell/links";
 import { api } from "@/lib/api";
 import { type Column, MoreRows, Table } from "@/lib/table";
 import { AddEvent } from "./add-event";
-import { BuyerLink, TextLink } from "./text-link";
 
 export function CarsPage(): ReactNode {
   const { t, format } = useLocale();

@@ -8,7 +8,7 @@ import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { BuyerLink, TextLink } from "@/features/cars/text-link";
+import { BuyerLink, TextLink } from "@/features/shell/links";
 import { api } from "@/lib/api";
 import { type Column, MoreRows, Table } from "@/lib/table";
 import { NOBODY, useAssignees } from "./assignees";

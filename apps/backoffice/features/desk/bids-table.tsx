@@ -1,9 +1,10 @@
 import { useAction, useLocale, useOnline } from "@car-auction/client";
 import type { DeskBid, DeskLot } from "@car-auction/contract/bids-staff";
 import { isOpen, isRunning } from "@car-auction/rules/bid-states";
-import { ActionError, Button, Tappable, Text } from "@car-auction/ui";
+import { ActionError, Button, Text } from "@car-auction/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { BuyerLink } from "@/features/shell/links";
 import { api } from "@/lib/api";
 import { type Column, Table } from "@/lib/table";
 import type { DeskTask } from "./task-sheet";
@@ -84,18 +85,7 @@ export function BidsTable({
   const columns: Column<DeskBid>[] = [
     {
       title: t("staff.common.buyer"),
-      cell: ({ buyer }) => (
-        <Tappable
-          label={`${buyer.name} ${buyer.email}`}
-          href={`/buyers/${buyer.id}`}
-          className="justify-center"
-        >
-          <Text variant="label" className="text-deep">
-            {buyer.name}
-          </Text>
-          <Text variant="muted">{buyer.email}</Text>
-        </Tappable>
-      ),
+      cell: ({ buyer }) => <BuyerLink withEmail buyer={buyer} />,
     },
     { title: t("staff.bids.max"), numeric: true, cell: (bid) => format.usd(bid.maxAmount) },
     {

@@ -3,21 +3,12 @@ import { REPORT_STATUSES, type ReportStatus } from "@car-auction/contract/report
 import type { QueuedReport } from "@car-auction/contract/reports-staff";
 import { statusBadge, verdictBadge } from "@car-auction/locales/report-badges";
 import { LIMITS } from "@car-auction/rules/limits";
-import {
-  Badge,
-  Button,
-  Field,
-  Icon,
-  Loaded,
-  Screen,
-  Segments,
-  Tappable,
-  Text,
-} from "@car-auction/ui";
+import { Badge, Button, Field, Icon, Loaded, Screen, Segments, Text } from "@car-auction/ui";
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { BuyerLink } from "@/features/shell/links";
 import { api } from "@/lib/api";
 import { type Column, MoreRows, Table } from "@/lib/table";
 import { DailyLimit } from "./daily-limit";
@@ -44,17 +35,7 @@ function useColumns(): Column<QueuedReport>[] {
     },
     {
       title: t("staff.common.buyer"),
-      cell: ({ buyer }) => (
-        <Tappable
-          label={buyer.name || buyer.email}
-          href={`/buyers/${buyer.id}`}
-          className="justify-center"
-        >
-          <Text variant="label" className="text-deep">
-            {buyer.name || buyer.email}
-          </Text>
-        </Tappable>
-      ),
+      cell: ({ buyer }) => <BuyerLink buyer={buyer} />,
     },
     { title: t("staff.reports.ordered"), cell: ({ createdAt }) => format.dateTime(createdAt) },
     {

@@ -5,10 +5,11 @@ import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { BuyerLink } from "@/features/shell/links";
 import { api } from "@/lib/api";
 import { InvoiceActions } from "./invoice-actions";
 import { StaffInvoiceBadges } from "./invoice-table";
-import { BuyerCell, FileLink, keepLinksFresh } from "./links";
+import { FileLink, keepLinksFresh } from "./links";
 import { TransactionTable } from "./transaction-table";
 
 export function InvoicePage(): ReactNode {
@@ -34,7 +35,7 @@ export function InvoicePage(): ReactNode {
             <View className="flex-row flex-wrap gap-4">
               <Card className="grow basis-72">
                 <StaffInvoiceBadges invoice={invoice} />
-                <BuyerCell buyer={invoice.buyer} />
+                <BuyerLink withEmail buyer={invoice.buyer} />
                 <Fact
                   label={t("wallet.invoice.issued")}
                   value={format.dateTime(invoice.createdAt)}

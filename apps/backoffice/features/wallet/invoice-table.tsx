@@ -6,9 +6,9 @@ import { Badge, Loaded } from "@car-auction/ui";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { BuyerLink, TextLink } from "@/features/shell/links";
 import { api } from "@/lib/api";
 import { type Column, MoreRows, Table } from "@/lib/table";
-import { BuyerCell, PageLink } from "./links";
 
 /** Flags a win whose state had no shipping rate, until staff add the lines. */
 export function StaffInvoiceBadges({ invoice }: { invoice: StaffInvoice }): ReactNode {
@@ -34,9 +34,9 @@ export function InvoiceTable({ filter }: { filter: InvoiceFilter }): ReactNode {
   const columns: Column<StaffInvoice>[] = [
     {
       title: t("wallet.invoice.heading"),
-      cell: (row) => <PageLink href={`/invoices/${row.id}`} text={row.number} />,
+      cell: (row) => <TextLink href={`/invoices/${row.id}`} text={row.number} />,
     },
-    { title: t("staff.common.buyer"), cell: (row) => <BuyerCell buyer={row.buyer} /> },
+    { title: t("staff.common.buyer"), cell: (row) => <BuyerLink withEmail buyer={row.buyer} /> },
     { title: t("wallet.invoice.car"), cell: (row) => row.carName },
     { title: t("wallet.invoice.total"), numeric: true, cell: (row) => format.usd(row.total) },
     { title: t("wallet.invoice.left"), numeric: true, cell: (row) => format.usd(remainderOf(row)) },

@@ -5,10 +5,10 @@ import { Button, Field, Icon, Notice, Screen, Segments } from "@car-auction/ui";
 import { useQuery } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { TextLink } from "@/features/shell/links";
 import { api } from "@/lib/api";
 import { useHasRole } from "@/lib/roles";
 import { RecordTopUpSheet } from "./decision-sheets";
-import { PageLink } from "./links";
 import { TransactionTable } from "./transaction-table";
 
 function UncoveredBids(): ReactNode {
@@ -22,7 +22,7 @@ function UncoveredBids(): ReactNode {
       text={t("staff.wallet.uncoveredHint")}
     >
       {buyers.map(({ buyer, ...money }) => (
-        <PageLink
+        <TextLink
           key={buyer.id}
           href={`/buyers/${buyer.id}`}
           text={t("staff.wallet.uncoveredBuyer", { name: buyer.name || buyer.email, ...money })}

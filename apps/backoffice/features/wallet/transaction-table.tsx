@@ -5,11 +5,12 @@ import { Badge, Button, Loaded, Text } from "@car-auction/ui";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { BuyerLink, TextLink } from "@/features/shell/links";
 import { api } from "@/lib/api";
 import { useHasRole } from "@/lib/roles";
 import { type Column, MoreRows, Table } from "@/lib/table";
 import { ConfirmRequestSheet, RejectRequestSheet } from "./decision-sheets";
-import { BuyerCell, FileLink, keepLinksFresh, PageLink } from "./links";
+import { FileLink, keepLinksFresh } from "./links";
 
 function Details({ row }: { row: StaffTransaction }): ReactNode {
   const { t, format } = useLocale();
@@ -24,7 +25,7 @@ function Details({ row }: { row: StaffTransaction }): ReactNode {
   return (
     <View className="max-w-[20rem]">
       {row.invoiceId ? (
-        <PageLink href={`/invoices/${row.invoiceId}`} text={row.reference} />
+        <TextLink href={`/invoices/${row.invoiceId}`} text={row.reference} />
       ) : (
         <Text variant="label">{row.reference}</Text>
       )}
@@ -67,7 +68,7 @@ export function TransactionTable({ filter }: { filter: TransactionFilter }): Rea
   );
   const buyerColumn: Column<StaffTransaction> = {
     title: t("staff.common.buyer"),
-    cell: (row) => <BuyerCell buyer={row.buyer} />,
+    cell: (row) => <BuyerLink withEmail buyer={row.buyer} />,
   };
   const columns: Column<StaffTransaction>[] = [
     { title: t("staff.common.when"), cell: (row) => format.dateTime(row.createdAt) },

@@ -2,9 +2,9 @@ import { useLocale, useT } from "@car-auction/client";
 import type { History } from "@car-auction/contract/vehicle-history";
 import type { SourceCheck } from "@car-auction/rules/history";
 import { Accordion, Card, Icon, type IconName, Section, Text } from "@car-auction/ui";
+import { Facts } from "@car-auction/ui/evidence";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Facts } from "./parts";
 import { useHistoryWording } from "./queries";
 
 const CHECK_ICONS: Partial<Record<SourceCheck["state"], IconName>> = {

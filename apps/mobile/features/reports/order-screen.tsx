@@ -12,11 +12,12 @@ import {
   Section,
   Text,
 } from "@car-auction/ui";
+import { Facts } from "@car-auction/ui/evidence";
 import { useQueryClient } from "@tanstack/react-query";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { api } from "@/lib/api";
-import { CarHeader, Facts, FindingBadges } from "./parts";
+import { CarHeader, FindingBadges } from "./parts";
 import { useHistoryWording, useVinPreview } from "./queries";
 import { VinField } from "./vin-field";
 

@@ -1,7 +1,7 @@
 import { useT } from "@car-auction/client";
 import type { FindingLabel, Headline } from "@car-auction/contract/vehicle-history";
 import { findingBadge } from "@car-auction/locales/report-badges";
-import { Badge, Fact, Icon, Text } from "@car-auction/ui";
+import { Badge, Icon, Text } from "@car-auction/ui";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { LotPhoto } from "@/features/lot/lot-photo";
@@ -31,10 +31,6 @@ export function CarHeader({
       </View>
     </View>
   );
-}
-
-export function Facts({ facts }: { facts: [label: string, value: string][] }): ReactNode {
-  return facts.map(([label, value]) => <Fact key={label} label={label} value={value} />);
 }
 
 export function FindingBadges({ findings }: { findings: FindingLabel[] }): ReactNode {

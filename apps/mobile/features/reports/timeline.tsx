@@ -1,10 +1,10 @@
 import { useT } from "@car-auction/client";
 import type { Appearance } from "@car-auction/contract/vehicle-history";
 import { Card, cn, Icon, Section, Tappable, Text } from "@car-auction/ui";
+import { Facts } from "@car-auction/ui/evidence";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { LotPhoto } from "@/features/lot/lot-photo";
-import { Facts } from "./parts";
 import { useHistoryWording } from "./queries";
 
 const PHOTOS_SHOWN = 3;

@@ -23,6 +23,7 @@ import {
 import { alias } from "drizzle-orm/pg-core";
 import type { Context } from "../../platform/context";
 import { only, readPage } from "../../platform/database/orm";
+import type { Waiting } from "../../platform/waiting";
 import { users } from "../account/tables";
 import { toLot } from "../lots/service";
 import { type LotRow, lots } from "../lots/tables";
@@ -155,11 +156,6 @@ export async function readDesk(
     ),
     hasMore,
   };
-}
-
-interface Waiting {
-  count: number;
-  oldestAt: Date | null;
 }
 
 /** Lots in each queue that needs the desk, and since when the oldest has waited. */

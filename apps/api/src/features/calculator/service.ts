@@ -7,6 +7,7 @@ import { defineChannel, onMissedMessages } from "../../platform/channels";
 import { type Context, perServer, type Tx } from "../../platform/context";
 import { only } from "../../platform/database/orm";
 import { found, refusal } from "../../platform/errors";
+import type { Waiting } from "../../platform/waiting";
 import { shippedRates } from "./shipped-rates";
 import { type RateVersionRow, rateVersions } from "./tables";
 
@@ -93,9 +94,7 @@ export function requireQuote(
 }
 
 /** What staff must still enter before buyers get whole quotes: the tariff and the lari rate. */
-export async function countRatesWaiting(
-  ctx: Context,
-): Promise<{ count: number; oldestAt: Date | null }> {
+export async function countRatesWaiting(ctx: Context): Promise<Waiting> {
   const { shipping, lari, publishedAt } = await currentRates(ctx);
   const count = Number(shipping.length === 0) + Number(lari === null);
   return { count, oldestAt: count > 0 ? new Date(publishedAt) : null };

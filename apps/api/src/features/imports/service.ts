@@ -2,6 +2,7 @@ import type { Source } from "@car-auction/rules/vocabulary";
 import { count, eq, min } from "drizzle-orm";
 import { type Context, perServer, type Tx } from "../../platform/context";
 import { only } from "../../platform/database/orm";
+import type { Waiting } from "../../platform/waiting";
 import { lotImports } from "./tables";
 
 export interface ImportSummary {
@@ -27,9 +28,7 @@ export async function reactToFinishedImport(tx: Tx, summary: ImportSummary): Pro
 }
 
 /** Full listings that wait for staff to confirm them. */
-export async function countImportsWaiting(
-  ctx: Context,
-): Promise<{ count: number; oldestAt: Date | null }> {
+export async function countImportsWaiting(ctx: Context): Promise<Waiting> {
   return only(
     await ctx.db
       .select({ count: count(), oldestAt: min(lotImports.createdAt) })

@@ -2,6 +2,7 @@ import type { FindingLabel } from "@car-auction/contract/vehicle-history";
 import { count, min } from "drizzle-orm";
 import type { Context } from "../../platform/context";
 import { only } from "../../platform/database/orm";
+import type { Waiting } from "../../platform/waiting";
 import { awaitsStaff } from "./decisions";
 import { appearancesOf, assess } from "./records";
 import { reports } from "./tables";
@@ -22,9 +23,7 @@ export async function findingsFor(
   );
 }
 
-export async function countReportsWaiting(
-  ctx: Context,
-): Promise<{ count: number; oldestAt: Date | null }> {
+export async function countReportsWaiting(ctx: Context): Promise<Waiting> {
   return only(
     await ctx.db
       .select({ count: count(), oldestAt: min(reports.createdAt) })

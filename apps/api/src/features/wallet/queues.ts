@@ -1,12 +1,8 @@
 import { and, count, eq, lte, min } from "drizzle-orm";
 import type { Context } from "../../platform/context";
 import { only } from "../../platform/database/orm";
+import type { Waiting } from "../../platform/waiting";
 import { invoiceIsUnpaid, invoices, transactions } from "./tables";
-
-interface Waiting {
-  count: number;
-  oldestAt: Date | null;
-}
 
 /** Top-ups, bank payments and refunds that staff have yet to confirm or reject. */
 export async function countPaymentsWaiting(ctx: Context): Promise<Waiting> {

@@ -18,10 +18,17 @@ export function TextLink({ href, text, detail }: TextLinkProps): ReactNode {
   );
 }
 
-export function BuyerLink({
-  buyer,
-}: {
+interface BuyerLinkProps {
   buyer: { id: string; name: string; email: string };
-}): ReactNode {
-  return <TextLink href={`/buyers/${buyer.id}`} text={buyer.name || buyer.email} />;
+  withEmail?: boolean;
+}
+
+export function BuyerLink({ buyer: { id, name, email }, withEmail }: BuyerLinkProps): ReactNode {
+  return (
+    <TextLink
+      href={`/buyers/${id}`}
+      text={name || email}
+      detail={withEmail && name ? email : null}
+    />
+  );
 }

@@ -1,0 +1,5 @@
+/** How much of a staff queue is waiting, and since when. */
+export interface Waiting {
+  count: number;
+  oldestAt: Date | null;
+}
