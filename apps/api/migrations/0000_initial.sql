@@ -432,6 +432,7 @@ CREATE TABLE "invoices" (
 	"due_at" timestamp (3) with time zone NOT NULL,
 	"status" text NOT NULL,
 	"void_reason" text,
+	"awaits_shipping" boolean DEFAULT false NOT NULL,
 	"reminded" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "invoices_sequence_unique" UNIQUE("sequence"),
@@ -616,6 +617,7 @@ CREATE INDEX "invoices_user_id_sequence_index" ON "invoices" USING btree ("user_
 CREATE INDEX "invoices_car_id_index" ON "invoices" USING btree ("car_id");--> statement-breakpoint
 CREATE INDEX "invoices_status_due_at_index" ON "invoices" USING btree ("status","due_at");--> statement-breakpoint
 CREATE INDEX "invoices_unpaid" ON "invoices" USING btree ("user_id") WHERE "invoices"."status" in ('open', 'overdue');--> statement-breakpoint
+CREATE INDEX "invoices_awaiting_shipping" ON "invoices" USING btree ("created_at") WHERE "invoices"."awaits_shipping";--> statement-breakpoint
 CREATE INDEX "ledger_entries_user_id_at_id_index" ON "ledger_entries" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_created_at_sequence_index" ON "transactions" USING btree ("user_id","created_at","sequence");--> statement-breakpoint
 CREATE INDEX "transactions_user_id_type_created_at_sequence_index" ON "transactions" USING btree ("user_id","type","created_at","sequence");--> statement-breakpoint

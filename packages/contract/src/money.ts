@@ -54,6 +54,8 @@ export const invoiceSchema = z.object({
   paidAmount: z.int(),
   dueAt: moment,
   status: z.enum(INVOICE_STATUSES),
+  /** True on a purchase whose shipping is still to be billed. */
+  awaitsShipping: z.boolean(),
   voidReason: z.string().nullable(),
   createdAt: moment,
 });

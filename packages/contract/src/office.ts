@@ -12,6 +12,7 @@ export const WORK_QUEUES = [
   "imports",
   "reports",
   "claims",
+  "noShipping",
   "overdue",
 ] as const;
 export type WorkQueue = (typeof WORK_QUEUES)[number];

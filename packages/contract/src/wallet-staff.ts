@@ -62,7 +62,7 @@ const transactionFilterSchema = z.object({
 export type TransactionFilter = z.infer<typeof transactionFilterSchema>;
 
 const invoiceFilterSchema = z.object({
-  status: z.enum([...INVOICE_STATUSES, "unpaid"]).optional(),
+  status: z.enum([...INVOICE_STATUSES, "unpaid", "noShipping"]).optional(),
   buyerId: id.optional(),
   carId: id.optional(),
   /** `INV-1001`, or just its digits. */

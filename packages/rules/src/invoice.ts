@@ -39,6 +39,10 @@ export function totalOf(lines: readonly InvoiceLine[]): number {
   return lines.reduce((total, line) => total + line.amount, 0);
 }
 
+export function billsShipping(lines: readonly InvoiceLine[]): boolean {
+  return lines.some(({ key }) => key === "ocean");
+}
+
 export function isUnpaid(invoice: { status: InvoiceStatus }): boolean {
   return invoice.status === "open" || invoice.status === "overdue";
 }

@@ -15,6 +15,7 @@ const QUEUES: Record<WorkQueue, { href: string; icon: IconName }> = {
   imports: { href: "/imports", icon: "cloud-upload-outline" },
   reports: { href: "/reports", icon: "document-text-outline" },
   claims: { href: "/claims", icon: "chatbubbles-outline" },
+  noShipping: { href: "/invoices?status=noShipping", icon: "boat-outline" },
   overdue: { href: "/invoices?status=overdue", icon: "time-outline" },
 };
 const alsoAreas = ["bids", "wallet", "calculator", "imports", "reports", "claims"];

@@ -1,7 +1,7 @@
 import { itemsOf, paged, useLocale } from "@car-auction/client";
 import type { InvoiceFilter, StaffInvoice } from "@car-auction/contract/wallet-staff";
 import { invoiceBadge } from "@car-auction/locales/money-wording";
-import { isUnpaid, remainderOf } from "@car-auction/rules/invoice";
+import { remainderOf } from "@car-auction/rules/invoice";
 import { Badge, Loaded } from "@car-auction/ui";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
@@ -13,12 +13,10 @@ import { type Column, MoreRows, Table } from "@/lib/table";
 /** Flags a win whose state had no shipping rate, until staff add the lines. */
 export function StaffInvoiceBadges({ invoice }: { invoice: StaffInvoice }): ReactNode {
   const { t } = useLocale();
-  const lacksShipping =
-    invoice.forPurchase && isUnpaid(invoice) && !invoice.items.some(({ key }) => key === "ocean");
   return (
     <View className="flex-row flex-wrap gap-1">
       <Badge {...invoiceBadge(t, invoice)} />
-      {lacksShipping && <Badge text={t("staff.wallet.invoice.noShipping")} />}
+      {invoice.awaitsShipping && <Badge text={t("staff.wallet.invoice.noShipping")} />}
     </View>
   );
 }

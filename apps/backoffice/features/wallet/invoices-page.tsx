@@ -6,7 +6,7 @@ import { type ReactNode, useState } from "react";
 import { InvoiceTable } from "./invoice-table";
 import { RecordInvoiceSheet } from "./line-sheets";
 
-const VIEWS = ["unpaid", "overdue", "paid", "void"] as const;
+const VIEWS = ["unpaid", "overdue", "noShipping", "paid", "void"] as const;
 
 export function InvoicesPage(): ReactNode {
   const t = useT();
@@ -18,7 +18,11 @@ export function InvoicesPage(): ReactNode {
   const number = typed.trim();
   const views = VIEWS.map((value) => ({
     value,
-    label: t(value === "unpaid" ? "staff.wallet.invoice.unpaid" : `wallet.invoiceStatus.${value}`),
+    label: t(
+      value === "unpaid" || value === "noShipping"
+        ? `staff.wallet.invoice.${value}`
+        : `wallet.invoiceStatus.${value}`,
+    ),
   }));
   const record = (
     <Button

@@ -33,6 +33,9 @@ function Summary({ invoice }: { invoice: KnownInvoice }): ReactNode {
       {invoice.voidReason && (
         <Notice text={t("wallet.invoice.cancelled", { reason: invoice.voidReason })} />
       )}
+      {invoice.awaitsShipping && (
+        <Notice tone="warning" text={t("wallet.invoice.awaitsShipping")} />
+      )}
       {beingChecked > 0 && (
         <Notice text={t("wallet.invoice.transferPending", { amount: beingChecked })} />
       )}

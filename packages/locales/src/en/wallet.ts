@@ -106,6 +106,7 @@ export default {
     pdf: "Open PDF",
     overdue: "New bids are paused until this is paid, and we may charge it to your deposit.",
     cancelled: "This invoice was cancelled: {{reason}}",
+    awaitsShipping: "Shipping to Tbilisi is not included. We will bill it once we have its price.",
     transferPending: "We are checking your transfer of {{amount, usd}}.",
   },
   pay: {

@@ -1,7 +1,7 @@
 import type { Invoice, InvoiceDetail } from "@car-auction/contract/money";
 import type { InvoiceFilter, StaffInvoice } from "@car-auction/contract/wallet-staff";
 import { localeOf } from "@car-auction/locales/all";
-import { type InvoiceStatus, statusAt } from "@car-auction/rules/invoice";
+import { statusAt } from "@car-auction/rules/invoice";
 import type { Language } from "@car-auction/rules/vocabulary";
 import { and, desc, eq, gt, lte, type SQL, sql } from "drizzle-orm";
 import type { Context } from "../../platform/context";
@@ -9,7 +9,13 @@ import { readPage } from "../../platform/database/orm";
 import { signUrl } from "../../platform/signed-urls";
 import { users } from "../account/tables";
 import { invoiceNumber } from "./invoices";
-import { type InvoiceRow, invoiceIsUnpaid, invoices, transactions } from "./tables";
+import {
+  type InvoiceRow,
+  invoiceAwaitsShipping,
+  invoiceIsUnpaid,
+  invoices,
+  transactions,
+} from "./tables";
 import { buyerColumns, listTransactions } from "./transaction-list";
 
 export function toInvoice(ctx: Context, row: InvoiceRow, language: Language): Invoice {
@@ -40,7 +46,8 @@ export async function toInvoiceDetail(
   };
 }
 
-function statusIs(status: InvoiceStatus | "unpaid", now: Date): SQL | undefined {
+function statusIs(status: NonNullable<InvoiceFilter["status"]>, now: Date): SQL | undefined {
+  if (status === "noShipping") return invoiceAwaitsShipping;
   if (status === "unpaid") return invoiceIsUnpaid;
   if (status === "open") return and(invoiceIsUnpaid, gt(invoices.dueAt, now));
   if (status === "overdue") return and(invoiceIsUnpaid, lte(invoices.dueAt, now));

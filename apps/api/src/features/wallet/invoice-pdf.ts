@@ -54,6 +54,7 @@ async function drawInvoice(ctx: Context, row: InvoiceRow): Promise<Buffer<ArrayB
       [[t("wallet.invoice.paid"), format.usd(invoice.paidAmount)]],
       [t("wallet.invoice.left"), format.usd(remainderOf(invoice))],
     );
+    if (invoice.awaitsShipping) pdf.paragraph(t("wallet.invoice.awaitsShipping"), { bold: true });
 
     if (!bank || !isUnpaid(invoice)) return;
     pdf.heading(t("wallet.bank.title"));

@@ -1,4 +1,9 @@
-import { BUSINESS_DAYS_TO_PAY, type InvoiceLine, totalOf } from "@car-auction/rules/invoice";
+import {
+  BUSINESS_DAYS_TO_PAY,
+  billsShipping,
+  type InvoiceLine,
+  totalOf,
+} from "@car-auction/rules/invoice";
 import { and, eq, ne } from "drizzle-orm";
 import type { Context, Tx } from "../../platform/context";
 import { only } from "../../platform/database/orm";
@@ -32,6 +37,7 @@ export async function createInvoice(tx: Tx, invoice: NewInvoice): Promise<Invoic
         ...invoice,
         total: totalOf(invoice.items),
         status: "open",
+        awaitsShipping: invoice.winPrice !== null && !billsShipping(invoice.items),
         dueAt: await businessDaysFromNow(tx, BUSINESS_DAYS_TO_PAY),
         createdAt: tx.clock.now(),
       })
@@ -60,7 +66,14 @@ export async function updateInvoice(
   changes: Partial<
     Pick<
       InvoiceRow,
-      "items" | "total" | "paidAmount" | "dueAt" | "status" | "voidReason" | "reminded"
+      | "items"
+      | "total"
+      | "paidAmount"
+      | "dueAt"
+      | "status"
+      | "voidReason"
+      | "reminded"
+      | "awaitsShipping"
     >
   >,
 ): Promise<InvoiceRow> {
@@ -82,7 +95,12 @@ export async function voidInvoice(tx: Tx, id: string, reason: string): Promise<I
       reason,
     });
   }
-  return updateInvoice(tx, invoice, { status: "void", voidReason: reason, paidAmount: 0 });
+  return updateInvoice(tx, invoice, {
+    status: "void",
+    voidReason: reason,
+    paidAmount: 0,
+    awaitsShipping: false,
+  });
 }
 
 /** For reversing a purchase: cancels every invoice of the car. */

@@ -60,6 +60,8 @@ export const invoices = pgTable(
     dueAt: instant().notNull(),
     status: text().$type<InvoiceStatus>().notNull(),
     voidReason: text(),
+    /** On a purchase won with no shipping rate, until staff bill its shipping, here or separately. */
+    awaitsShipping: boolean().notNull().default(false),
     reminded: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
@@ -68,6 +70,7 @@ export const invoices = pgTable(
     index().on(table.carId),
     index().on(table.status, table.dueAt),
     index("invoices_unpaid").on(table.userId).where(sql`${table.status} in ('open', 'overdue')`),
+    index("invoices_awaiting_shipping").on(table.createdAt).where(sql`${table.awaitsShipping}`),
     check("invoice_not_overpaid", sql`${table.paidAmount} between 0 and ${table.total}`),
   ],
 );
@@ -75,6 +78,7 @@ export type InvoiceRow = typeof invoices.$inferSelect;
 
 // Literals rather than parameters, so that the planner can match the partial index.
 export const invoiceIsUnpaid = sql`${invoices.status} in ('open', 'overdue')`;
+export const invoiceAwaitsShipping = sql`${invoices.awaitsShipping}`;
 
 export const transactions = pgTable(
   "transactions",

@@ -4,7 +4,11 @@ import { countRatesWaiting } from "../../features/calculator/service";
 import { countClaimsWaiting } from "../../features/claims/service";
 import { countImportsWaiting } from "../../features/imports/service";
 import { countReportsWaiting } from "../../features/reports/service";
-import { countOverdueInvoicesWaiting, countPaymentsWaiting } from "../../features/wallet/service";
+import {
+  countOverdueInvoicesWaiting,
+  countPaymentsWaiting,
+  countUnbilledShippingWaiting,
+} from "../../features/wallet/service";
 import type { Context } from "../../platform/context";
 
 export async function listWaiting(
@@ -17,6 +21,7 @@ export async function listWaiting(
     imports: await countImportsWaiting(ctx),
     reports: await countReportsWaiting(ctx),
     claims: await countClaimsWaiting(ctx),
+    noShipping: await countUnbilledShippingWaiting(ctx),
     overdue: await countOverdueInvoicesWaiting(ctx),
   };
   return WORK_QUEUES.filter((queue) => waiting[queue].count > 0).map((queue) => ({

@@ -12,9 +12,15 @@ import { getCar } from "../../features/cars/service";
 import { notify } from "../../features/notifications/service";
 import { businessDaysFromNow } from "../../features/settings/service";
 import { lockDeposit } from "../../features/wallet/deposits";
-import { createInvoice, lockInvoice, voidInvoice } from "../../features/wallet/invoices";
+import {
+  createInvoice,
+  getInvoice,
+  lockInvoice,
+  voidInvoice,
+} from "../../features/wallet/invoices";
 import { invoiceNotice } from "../../features/wallet/notices";
 import type { InvoiceRow } from "../../features/wallet/tables";
+import { reviewShipping } from "../../features/wallet/unbilled-shipping";
 import type { Tx } from "../../platform/context";
 import { refusal } from "../../platform/errors";
 import { logInvoiceAction, requireUnpaid, reviseInvoice } from "./settle";
@@ -46,6 +52,7 @@ export async function recordInvoice(
     winPrice: null,
     items: withinLimits(items).items,
   });
+  await reviewShipping(tx, carId);
   await notify(tx, invoiceNotice(invoice, "invoiceIssued"));
   await logInvoiceAction(tx, staffId, "invoiceRecorded", invoice, { amount: invoice.total });
   return invoice;
@@ -64,9 +71,10 @@ export async function addInvoiceLine(
     ...withinLimits([...invoice.items, line]),
     ...(isOpen && extended > invoice.dueAt && { dueAt: extended, reminded: false }),
   });
+  await reviewShipping(tx, invoice.carId);
   await notify(tx, invoiceNotice(revised, "invoiceChanged", { amount: line.amount }));
   await logInvoiceAction(tx, staffId, "lineAdded", revised, line);
-  return revised;
+  return getInvoice(tx, id);
 }
 
 export async function discountInvoice(
@@ -97,6 +105,7 @@ export async function cancelInvoice(
   if (invoice.status === "void") return invoice;
   if (invoice.winPrice !== null) throw refusal("INVOICE_FOR_PURCHASE");
   const cancelled = await voidInvoice(tx, id, reason);
+  await reviewShipping(tx, invoice.carId);
   await notify(tx, invoiceNotice(cancelled, "invoiceCancelled", { reason }));
   await logInvoiceAction(tx, staffId, "invoiceCancelled", cancelled, { reason });
   return cancelled;

@@ -233,3 +233,18 @@ describe("bank details", () => {
     expect((await fetch(server.url + pdfUrl)).status).toBe(404);
   });
 });
+
+test("a purchase that is paid before it has shipping waits for staff until they bill it", async () => {
+  const { buyer, id, carId, wallet, invoice } = await winner(3500);
+  const listed = async () =>
+    (await office.invoices({ status: "noShipping", buyerId: buyer.id })).items.length;
+  await wallet.payFromDeposit({ id });
+  expect([await listed(), (await invoice()).awaitsShipping]).toEqual([1, true]);
+
+  const shipping = await office.recordInvoice({ carId, items: [{ key: "ocean", amount: 1800 }] });
+  expect([await listed(), (await invoice()).awaitsShipping]).toEqual([0, false]);
+  await office.cancelInvoice({ id: shipping.id, reason: "Wrong car" });
+  expect(await listed()).toBe(1);
+  await inTransaction(server.ctx, (tx) => voidInvoicesOfCar(tx, carId, "Reversed"));
+  expect(await listed()).toBe(0);
+});

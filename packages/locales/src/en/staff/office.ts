@@ -11,6 +11,7 @@ export default {
     imports: "Lot files to confirm",
     reports: "Reports to release",
     claims: "Claims to answer",
+    noShipping: "Purchases with no shipping billed",
     overdue: "Overdue invoices",
   },
   findBuyer: "Name, email, phone or transfer reference",
