@@ -16,7 +16,7 @@ export async function visitProvider(
 ): Promise<ProviderAnswer | null> {
   const result = await openAuthSessionAsync(url, returnAddress());
   if (result.type !== "success") return null;
-  const answer = new URLSearchParams(result.url.split("?")[1]).get("answer");
+  const answer = new URL(result.url).searchParams.get("answer");
   return answer ? { answer, codeVerifier } : null;
 }
 

@@ -31,8 +31,10 @@ import { type CarChoices, CarSection, TypeSections } from "./form-sections";
 
 const fileWithPhotos = {
   key: () => api.claims.create.key(),
-  call: async ({ photoIds, ...form }: ClaimForm) =>
-    api.claims.create.call({ ...form, photos: await uploadedUrls(photoIds) }),
+  call: async (
+    { photoIds, ...form }: ClaimForm,
+    options: { context: { idempotencyKey?: string } },
+  ) => api.claims.create.call({ ...form, photos: await uploadedUrls(photoIds) }, options),
 };
 
 function DiscardDraft({ onConfirm }: { onConfirm(): void }): ReactNode {

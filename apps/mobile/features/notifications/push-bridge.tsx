@@ -55,10 +55,12 @@ export function PushBridge(): ReactNode {
       // Permission may have been given in the system's settings meanwhile.
       focusManager.subscribe(register),
       onlineManager.subscribe(register),
-      gateway.onReceive(({ link, tapped }) => {
+      gateway.onReceive(({ id, link, tapped }) => {
         void queryClient.invalidateQueries();
         // After this render, so that the navigator is ready on a cold start.
         if (tapped) setTimeout(() => router.navigate(link));
+        // Offline it stays unread, and opening it in the list marks it.
+        if (tapped && id) api.notifications.markRead.call({ id }).catch(() => {});
       }),
     ];
     return () => {

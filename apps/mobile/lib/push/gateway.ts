@@ -1,6 +1,8 @@
 import type { NotificationType } from "@car-auction/contract/notifications";
 
 export interface PushEvent {
+  /** The notification in the list. A scripted event has none. */
+  id?: string;
   type: NotificationType;
   /** The route that it is about. */
   link: string;

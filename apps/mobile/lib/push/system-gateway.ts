@@ -3,8 +3,8 @@ import { Platform } from "react-native";
 import type { PushEvent, PushGateway } from "./gateway";
 
 function toEvent(notification: Notifications.Notification, tapped: boolean): PushEvent | null {
-  const { type, link } = (notification.request.content.data ?? {}) as Partial<PushEvent>;
-  return type && link && /^\/(?!\/)/.test(link) ? { type, link, tapped } : null;
+  const { id, type, link } = (notification.request.content.data ?? {}) as Partial<PushEvent>;
+  return type && link && /^\/(?!\/)/.test(link) ? { id, type, link, tapped } : null;
 }
 
 export function createSystemGateway(channelName: string): PushGateway {
