@@ -30,7 +30,8 @@ test("a lot that does not exist says so, and a server error offers a retry", asy
   server,
   openApp,
 }) => {
-  const lot = await addLot(server.ctx);
+  // Unlisted, so that no list has already put it in the device's cache.
+  const lot = await addLot(server.ctx, { status: "unlisted" });
   const page = await openApp(await server.buyer(), "/lots/A-1");
   await expect(shown(page, "There is no such lot.")).toBeVisible();
 
