@@ -149,8 +149,11 @@ describe("every route in the contract", () => {
   test("that takes a private record's id is tried below", () => {
     const takesRecord = ({ name, path, fields }) =>
       !name.startsWith("staff.") &&
-      !path.startsWith("/lots/") &&
-      fields.some((field) => /^(id|photos|\w+Url|(?!lot|toLot|client)\w+Ids?)$/.test(field));
+      // Lots and published tariffs belong to no buyer.
+      !/^\/(lots|calculator\/rates)\//.test(path) &&
+      fields.some((field) =>
+        /^(id|photos|\w+Url|(?!lot|toLot|client|rateVersion)\w+Ids?)$/.test(field),
+      );
     expect(namesOf(routes.filter(takesRecord))).toEqual(Object.keys(TRESPASSES));
   });
 
