@@ -21,7 +21,9 @@ catalog:
   "@orpc/contract": 1.16.1
   "@orpc/openapi-client": 1.16.1
   "@orpc/tanstack-query": 1.16.1
-  "@tanstack/react-query": ^5.100.9
+  # These two pin the same query-core only at the same version. Otherwise the apps carry it twice.
+  "@tanstack/react-query": 5.109.0
+  "@tanstack/react-query-persist-client": 5.109.0
   "@types/react": ~19.2.0
   expo: 55.0.32
   expo-font: ~55.0.8

@@ -49,7 +49,14 @@ const config: ExpoConfig = {
         ]
       : [],
   },
-  web: { output: "single", favicon: "./assets/icon.png" },
+  web: {
+    output: "single",
+    favicon: "./assets/icon.png",
+    lang: "ka",
+    name: `${ka.ios.CFBundleDisplayName} · ${en.ios.CFBundleDisplayName}`,
+    description: "იყიდეთ ავტომობილი აშშ-ის აუქციონზე. Buy cars at Copart and IAA from Georgia.",
+    themeColor: BLUE,
+  },
   plugins: [
     ["expo-router", { sitemap: false }],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],

@@ -1,1 +1,3 @@
-export { MissingPage as default } from "@car-auction/ui";
+import { later } from "@/features/shell/later";
+
+export default later("MissingPage");

@@ -1,1 +1,3 @@
-export { AboutScreen as default } from "@/features/account/about-screen";
+import { later } from "@/features/shell/later";
+
+export default later("AboutScreen");

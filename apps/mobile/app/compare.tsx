@@ -1,1 +1,3 @@
-export { CompareScreen as default } from "@/features/watchlist/compare-screen";
+import { later } from "@/features/shell/later";
+
+export default later("CompareScreen");

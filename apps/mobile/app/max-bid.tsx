@@ -1,1 +1,3 @@
-export { MaxBidScreen as default } from "@/features/buying-power/max-bid-screen";
+import { later } from "@/features/shell/later";
+
+export default later("MaxBidScreen");

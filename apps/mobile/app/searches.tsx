@@ -1,1 +1,3 @@
-export { SavedSearchesScreen as default } from "@/features/search/saved-searches-screen";
+import { later } from "@/features/shell/later";
+
+export default later("SavedSearchesScreen");

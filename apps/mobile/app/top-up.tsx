@@ -1,1 +1,3 @@
-export { TopUpScreen as default } from "@/features/wallet/top-up-screen";
+import { later } from "@/features/shell/later";
+
+export default later("TopUpScreen");

@@ -1,1 +1,3 @@
-export { WatchlistScreen as default } from "@/features/watchlist/watchlist-screen";
+import { later } from "@/features/shell/later";
+
+export default later("WatchlistScreen");

@@ -5,7 +5,7 @@ import { useEffect, useState } from "react";
 import "./polyfills";
 
 // Imported on demand, so that the website downloads one language.
-const TEXTS: Record<Language, () => Promise<{ default: Catalog["buyer"] }>> = {
+export const TEXTS: Record<Language, () => Promise<{ default: Catalog["buyer"] }>> = {
   ka: () => import("@car-auction/locales/ka/index"),
   en: () => import("@car-auction/locales/en/index"),
   ru: () => import("@car-auction/locales/ru/index"),

@@ -1,25 +1,16 @@
 import { type User, userSchema } from "@car-auction/contract/account";
-import { LANGUAGES, type Language } from "@car-auction/rules/vocabulary";
+import type { Language } from "@car-auction/rules/vocabulary";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { getLocales } from "expo-localization";
 import { create } from "zustand";
 import { clearAccountStorage } from "./account-storage";
 import { loadCredentials, saveCredentials } from "./credentials";
-
-const USER_KEY = "user";
+import { deviceLanguage, USER_KEY } from "./stored-session";
 
 interface SessionState {
   restored: boolean;
   /** The last known profile, kept so that the app opens offline. */
   user: User | null;
   language: Language;
-}
-
-function deviceLanguage(): Language {
-  const spoken = getLocales().map(({ languageCode }) =>
-    LANGUAGES.find((language) => language === languageCode),
-  );
-  return spoken.find(Boolean) ?? "ka";
 }
 
 export const useSession = create<SessionState>(() => ({

@@ -7,7 +7,7 @@ import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { Button } from "./button";
-import { FormField } from "./field";
+import { FormField } from "./form-field";
 import { ActionError, Notice, OfflineNotice } from "./notice";
 import { Text } from "./text";
 

@@ -1,6 +1,4 @@
-import { useLocale } from "@car-auction/client";
 import type { ReactNode, Ref } from "react";
-import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { cn } from "./class-names";
 import { Text } from "./text";
@@ -47,7 +45,7 @@ export function Captioned({
   );
 }
 
-interface FieldProps extends Captions, Omit<TextInputProps, "className"> {
+export interface FieldProps extends Captions, Omit<TextInputProps, "className"> {
   leading?: ReactNode;
   trailing?: ReactNode;
   inputClassName?: string;
@@ -91,33 +89,5 @@ export function Field({
         {trailing}
       </View>
     </Captioned>
-  );
-}
-
-interface FormFieldProps<Values extends FieldValues, Output> extends FieldProps {
-  control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
-}
-
-/** A react-hook-form field whose schema's messages are keys under `validation`. */
-export function FormField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: FormFieldProps<Values, Output>): ReactNode {
-  const { t, lookUp } = useLocale();
-  const { field, fieldState } = useController({ control, name });
-  const problem =
-    fieldState.error &&
-    (lookUp(`validation.${fieldState.error.message}`) ?? t("validation.invalid"));
-  return (
-    <Field
-      ref={field.ref}
-      value={field.value ?? ""}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
-      {...props}
-      error={problem ?? props.error}
-    />
   );
 }

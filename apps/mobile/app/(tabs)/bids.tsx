@@ -1,1 +1,3 @@
-export { MyBidsScreen as default } from "@/features/bids/my-bids-screen";
+import { later } from "@/features/shell/later";
+
+export default later("MyBidsScreen");

@@ -1,1 +1,3 @@
-export { CarsScreen as default } from "@/features/cars/cars-screen";
+import { later } from "@/features/shell/later";
+
+export default later("CarsScreen");

@@ -1,1 +1,3 @@
-export { MoreScreen as default } from "@/features/account/more-screen";
+import { later } from "@/features/shell/later";
+
+export default later("MoreScreen");

@@ -1,1 +1,3 @@
-export { WalletScreen as default } from "@/features/wallet/wallet-screen";
+import { later } from "@/features/shell/later";
+
+export default later("WalletScreen");

@@ -1,1 +1,3 @@
-export { CompareQuotesScreen as default } from "@/features/calculator/compare-quotes-screen";
+import { later } from "@/features/shell/later";
+
+export default later("CompareQuotesScreen");

@@ -1,1 +1,3 @@
-export { CalculatorScreen as default } from "@/features/calculator/calculator-screen";
+import { later } from "@/features/shell/later";
+
+export default later("CalculatorScreen");

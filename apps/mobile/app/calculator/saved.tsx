@@ -1,1 +1,3 @@
-export { SavedQuotesScreen as default } from "@/features/calculator/saved-quotes-screen";
+import { later } from "@/features/shell/later";
+
+export default later("SavedQuotesScreen");

@@ -1,1 +1,3 @@
-export { CarScreen as default } from "@/features/cars/car-screen";
+import { later } from "@/features/shell/later";
+
+export default later("CarScreen");

@@ -1,1 +1,3 @@
-export { ClaimScreen as default } from "@/features/claims/claim-screen";
+import { later } from "@/features/shell/later";
+
+export default later("ClaimScreen");

@@ -1,1 +1,3 @@
-export { ClaimsScreen as default } from "@/features/claims/claims-screen";
+import { later } from "@/features/shell/later";
+
+export default later("ClaimsScreen");

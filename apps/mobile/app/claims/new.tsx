@@ -1,1 +1,3 @@
-export { NewClaimScreen as default } from "@/features/claims/new-claim-screen";
+import { later } from "@/features/shell/later";
+
+export default later("NewClaimScreen");

@@ -1,1 +1,3 @@
-export { InvoicesScreen as default } from "@/features/wallet/invoices-screen";
+import { later } from "@/features/shell/later";
+
+export default later("InvoicesScreen");

@@ -2,6 +2,7 @@ import { useT } from "@car-auction/client";
 import { StaleNotice } from "@car-auction/ui";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { useLaterParts } from "@/features/shell/later";
 import { useSearchInAddress } from "./address";
 import { AuctionsHeader } from "./auctions-header";
 import { ActiveChips, panelFilters, QuickChips } from "./chips";
@@ -20,6 +21,7 @@ export function AuctionsScreen(): ReactNode {
   const t = useT();
   const control = useSearchInAddress();
   const results = useResults(control.search);
+  useLaterParts(!results.isPending);
   const firstPage = results.data?.pages[0];
   const { width } = useWindowDimensions();
   const isGrid = width >= GRID_FROM;

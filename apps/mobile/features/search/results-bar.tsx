@@ -4,11 +4,13 @@ import { SORTS } from "@car-auction/rules/search";
 import { Badge, Button, Icon, IconButton, Segments, Sheet, Tappable, Text } from "@car-auction/ui";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { later } from "@/features/shell/later";
 import type { SearchControl } from "./address";
 import { usePreferences } from "./preferences";
 import type { Results } from "./queries";
-import { SaveSearchButton } from "./save-search";
 import { understoodText } from "./wording";
+
+const SaveSearchButton = later("SaveSearchButton", { quiet: true });
 
 export function UnderstoodLine({ understood }: { understood: Understood[] }): ReactNode {
   const locale = useLocale();

@@ -4,12 +4,14 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactNode, useEffect, useState } from "react";
-import { ProfileSetupScreen } from "@/features/account/profile-setup-screen";
-import { WelcomeScreen } from "@/features/account/welcome-screen";
 import { useLoadedLocale } from "@/lib/languages";
 import { restoreSession, useSession } from "@/lib/session";
 import { watchConnection } from "@/lib/transport";
+import { later } from "./later";
 import { SignedInShell } from "./signed-in-shell";
+
+const WelcomeScreen = later("WelcomeScreen");
+const ProfileSetupScreen = later("ProfileSetupScreen");
 
 watchConnection();
 

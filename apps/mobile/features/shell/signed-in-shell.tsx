@@ -7,7 +7,6 @@ import { Stack } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BidSheet } from "@/features/bids/bid-sheet";
 import { BuyingPowerBanner } from "@/features/buying-power/banner";
 import { PushBridge } from "@/features/notifications/push-bridge";
 import { WatchlistSync } from "@/features/watchlist/watchlist-sync";
@@ -15,7 +14,9 @@ import { api } from "@/lib/api";
 import { CurrentUser } from "@/lib/current-user";
 import { offlineCacheOf } from "@/lib/offline-cache";
 import { rememberUser } from "@/lib/session";
+import { later } from "./later";
 
+const BidSheet = later("BidSheet", { quiet: true });
 const SHEET_BANNER = <BuyingPowerBanner inSheet />;
 
 function LiveUpdates(): ReactNode {

@@ -1,1 +1,3 @@
-export { InvoiceScreen as default } from "@/features/wallet/invoice-screen";
+import { later } from "@/features/shell/later";
+
+export default later("InvoiceScreen");

@@ -1,1 +1,3 @@
-export { BankPaymentScreen as default } from "@/features/wallet/bank-payment-screen";
+import { later } from "@/features/shell/later";
+
+export default later("BankPaymentScreen");

@@ -1,1 +1,3 @@
-export { LotScreen as default } from "@/features/lot/lot-screen";
+import { later } from "@/features/shell/later";
+
+export default later("LotScreen");

@@ -1,1 +1,3 @@
-export { PhotosScreen as default } from "@/features/lot/photos-screen";
+import { later } from "@/features/shell/later";
+
+export default later("PhotosScreen");

@@ -4,9 +4,11 @@ import { Button, Sheet } from "@car-auction/ui";
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { create } from "zustand";
+import { later } from "@/features/shell/later";
 import { withoutFilters } from "../edits";
 import { useCounts } from "../queries";
-import { FilterPanel } from "./filter-panel";
+
+const FilterPanel = later("FilterPanel");
 
 /** The search as the open sheet has it. The list behind keeps its own until the sheet closes. */
 const useDraft = create<{ draft: Search | null }>(() => ({ draft: null }));

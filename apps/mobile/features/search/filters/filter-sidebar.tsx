@@ -2,11 +2,13 @@ import { useT } from "@car-auction/client";
 import { Button, Card, Text } from "@car-auction/ui";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { later } from "@/features/shell/later";
 import type { SearchControl } from "../address";
 import { panelFilters } from "../chips";
 import { withoutFilters } from "../edits";
 import { useCounts } from "../queries";
-import { FilterPanel } from "./filter-panel";
+
+const FilterPanel = later("FilterPanel");
 
 /** The filters beside a wide window's grid, where each change applies at once. */
 export function FilterSidebar({ search, onChange }: SearchControl): ReactNode {

@@ -1,0 +1,35 @@
+// Everything that the first lots can be shown without. The website fetches it as one file.
+
+export { MissingPage } from "@car-auction/ui";
+export { AboutScreen } from "@/features/account/about-screen";
+export { MoreScreen } from "@/features/account/more-screen";
+export { ProfileSetupScreen } from "@/features/account/profile-setup-screen";
+export { SettingsScreen } from "@/features/account/settings-screen";
+export { WelcomeScreen } from "@/features/account/welcome-screen";
+export { BidSheet } from "@/features/bids/bid-sheet";
+export { MyBidsScreen } from "@/features/bids/my-bids-screen";
+export { MaxBidScreen } from "@/features/buying-power/max-bid-screen";
+export { CalculatorScreen } from "@/features/calculator/calculator-screen";
+export { CompareQuotesScreen } from "@/features/calculator/compare-quotes-screen";
+export { SavedQuotesScreen } from "@/features/calculator/saved-quotes-screen";
+export { CarScreen } from "@/features/cars/car-screen";
+export { CarsScreen } from "@/features/cars/cars-screen";
+export { ClaimScreen } from "@/features/claims/claim-screen";
+export { ClaimsScreen } from "@/features/claims/claims-screen";
+export { NewClaimScreen } from "@/features/claims/new-claim-screen";
+export { LotScreen } from "@/features/lot/lot-screen";
+export { PhotosScreen } from "@/features/lot/photos-screen";
+export { NotificationsScreen } from "@/features/notifications/notifications-screen";
+export { OrderScreen } from "@/features/reports/order-screen";
+export { ReportScreen } from "@/features/reports/report-screen";
+export { ReportsScreen } from "@/features/reports/reports-screen";
+export { FilterPanel } from "@/features/search/filters/filter-panel";
+export { SaveSearchButton } from "@/features/search/save-search";
+export { SavedSearchesScreen } from "@/features/search/saved-searches-screen";
+export { BankPaymentScreen } from "@/features/wallet/bank-payment-screen";
+export { InvoiceScreen } from "@/features/wallet/invoice-screen";
+export { InvoicesScreen } from "@/features/wallet/invoices-screen";
+export { TopUpScreen } from "@/features/wallet/top-up-screen";
+export { WalletScreen } from "@/features/wallet/wallet-screen";
+export { CompareScreen } from "@/features/watchlist/compare-screen";
+export { WatchlistScreen } from "@/features/watchlist/watchlist-screen";

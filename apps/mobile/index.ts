@@ -1,0 +1,3 @@
+import "expo";
+import "./lib/head-start";
+import "expo-router/entry";

@@ -1,0 +1,2 @@
+// A phone has its texts and fonts installed, so it has nothing to fetch ahead.
+export {};
