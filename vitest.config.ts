@@ -1,9 +1,11 @@
-import { defineConfig } from "vitest/config";
+import { defaultExclude, defineConfig } from "vitest/config";
+
+export const timeouts = { testTimeout: 60_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
+    ...timeouts,
     include: ["apps/api/**/*.test.ts", "packages/*/src/**/*.test.ts"],
-    testTimeout: 60_000,
-    hookTimeout: 120_000,
+    exclude: [...defaultExclude, "**/*.postgres.test.ts"],
   },
 });

@@ -2,6 +2,7 @@ import { spawn } from "node:child_process";
 import { networkInterfaces } from "node:os";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
+import { installPostgres, installS3Server } from "./programs.mjs";
 import { build, install, installBrowser, root, step, toolEnv, turbo } from "./steps.mjs";
 
 const [node, , task, ...args] = process.argv;
@@ -11,6 +12,16 @@ async function runDemo(...flags) {
   const entry = join(root, "apps/api/dist/main.js");
   process.argv = [node, entry, "demo", ...flags];
   await import(pathToFileURL(entry).href);
+}
+
+function testOnPostgres() {
+  installPostgres();
+  const command = ["vitest", "run", "--config", "vitest.postgres.config.ts"];
+  if (!installS3Server()) {
+    console.warn("\n! S3 storage is NOT tested: install micromamba, or put `weed` on PATH.");
+    command.push("--exclude", "**/move.postgres.test.ts");
+  }
+  step("API tests on PostgreSQL", command);
 }
 
 const tasks = {
@@ -43,6 +54,8 @@ const tasks = {
     build();
     turbo("iOS and Android bundles", "build:phones");
     step("Rules and API tests", ["vitest", "run"]);
+    testOnPostgres();
+    step("The package, installed in an empty folder", ["node", "scripts/check-package.mjs"]);
     step("Phone screens, as iOS and Android", ["jest"], { cwd: "apps/mobile" });
     installBrowser();
     step("Browser tests", ["playwright", "test"], { cwd: "e2e" });
@@ -51,7 +64,13 @@ const tasks = {
   bench() {
     build();
     installBrowser();
+    installPostgres();
     step("Benchmarks", ["tsx", "bench/run.ts", ...args]);
+  },
+
+  fixture() {
+    turbo("Fonts", "@car-auction/ui#build");
+    step("Storing this release's data", ["tsx", "apps/api/src/testing/store-fixture.ts"]);
   },
 };
 

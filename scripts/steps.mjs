@@ -16,7 +16,7 @@ export const toolEnv = {
   TURBO_TELEMETRY_DISABLED: "1",
 };
 
-function succeeds([command, ...args], { cwd = ".", env } = {}) {
+export function succeeds([command, ...args], { cwd = ".", env } = {}) {
   return (
     spawnSync(command, args, {
       cwd: join(root, cwd),

@@ -1,7 +1,13 @@
 import { readFile, rm } from "node:fs/promises";
 import { build } from "esbuild";
 
-const { dependencies } = JSON.parse(await readFile("package.json", "utf8"));
+// The package installs only the libraries that load files of their own. The rest are bundled.
+const { dependencies } = JSON.parse(await readFile("../../package.json", "utf8"));
+const workspace = JSON.parse(await readFile("package.json", "utf8"));
+for (const [name, range] of Object.entries(dependencies)) {
+  if (workspace.dependencies[name] === range) continue;
+  throw new Error(`Give ${name} the same version in the root's and the API's package.json.`);
+}
 
 await rm("dist", { recursive: true, force: true });
 await build({
@@ -13,5 +19,9 @@ await build({
   format: "esm",
   platform: "node",
   target: "node20",
-  external: Object.keys(dependencies).filter((name) => !name.startsWith("@car-auction/")),
+  external: Object.keys(dependencies),
+  // Bundled CommonJS libraries still require Node's own modules.
+  banner: {
+    js: 'import { createRequire as requireFor } from "node:module"; const require = requireFor(import.meta.url);',
+  },
 });

@@ -5,6 +5,7 @@ import { STAFF_ROLES } from "@car-auction/contract/base";
 import { SOURCES } from "@car-auction/rules/vocabulary";
 import { Hono } from "hono";
 import { z } from "zod";
+import { backupRoutes } from "../backup/routes";
 import { findOrCreateUser, listStaff, toUser, updateUser } from "../features/account/service";
 import { explainSkipped, getImport, toLotImport } from "../features/imports/history";
 import { acceptFile, decideHeldImport, receiveFile } from "../features/imports/intake";
@@ -77,5 +78,6 @@ export function serveCommands(app: Hono, ctx: Context): void {
   });
   app.get("/commands/ping", (c) => c.json({ ok: true }));
   app.route("/commands/imports", importRoutes(ctx));
+  app.route("/commands/backups", backupRoutes(ctx));
   app.route("/commands/staff", staffRoutes(ctx));
 }

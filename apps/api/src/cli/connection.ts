@@ -74,6 +74,12 @@ function isAnswering(address: ServerAddress): Promise<boolean> {
   );
 }
 
+/** The running server that owns `DATA_DIR`, if there is one. */
+export async function findServer(): Promise<CallServer | null> {
+  const last = await readAddress(readConfig("demo").DATA_DIR);
+  return last && (await isAnswering(last)) ? callerFor(last) : null;
+}
+
 /**
  * Runs `work` against the server that owns `DATA_DIR`. If none is running, it starts one on a
  * loopback port for as long as the work takes.
@@ -82,9 +88,10 @@ export async function withServer<Result>(
   { demo }: { demo?: boolean },
   work: (call: CallServer) => Promise<Result>,
 ): Promise<Result> {
-  const last = await readAddress(readConfig("demo").DATA_DIR);
-  if (last && (await isAnswering(last))) return work(callerFor(last));
+  const running = await findServer();
+  if (running) return work(running);
 
+  const last = await readAddress(readConfig("demo").DATA_DIR);
   const mode = demo ? "demo" : (last?.mode ?? "live");
   console.error(`No server is running: opening the data in ${mode} mode.`);
   const config = readConfig(mode, {

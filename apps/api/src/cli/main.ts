@@ -2,6 +2,7 @@
 import { Command } from "commander";
 import { StartupError } from "../platform/startup-error";
 import { addStaffCommand } from "./add-staff";
+import { backupCommand, moveToPostgresCommand, restoreCommand } from "./backup";
 import { CommandError, EXIT } from "./exit";
 import { importLotsCommand } from "./import-lots";
 import { demoCommand, serveCommand } from "./serve";
@@ -11,7 +12,15 @@ const program = new Command("car-auction")
   .showHelpAfterError("Add --help for usage.")
   .exitOverride(({ exitCode }) => process.exit(exitCode === 0 ? 0 : EXIT.usage));
 
-for (const command of [demoCommand, serveCommand, importLotsCommand, addStaffCommand]) {
+for (const command of [
+  demoCommand,
+  serveCommand,
+  importLotsCommand,
+  addStaffCommand,
+  backupCommand,
+  restoreCommand,
+  moveToPostgresCommand,
+]) {
   program.addCommand(command.copyInheritedSettings(program));
 }
 

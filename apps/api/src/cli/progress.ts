@@ -12,3 +12,12 @@ export function progressOf(stage: string, total: number): (done: number) => void
     stderr.write(`${stage} ${percent}%${stderr.isTTY && percent < 100 ? "\r" : "\n"}`);
   };
 }
+
+/** The same for work that names its stages as it goes. */
+export function progressByStage(): (stage: string, done: number, total: number) => void {
+  const stages = new Map<string, (done: number) => void>();
+  return (stage, done, total) => {
+    if (!stages.has(stage)) stages.set(stage, progressOf(stage, total));
+    stages.get(stage)?.(done);
+  };
+}

@@ -22,6 +22,7 @@ const settingsSchema = z.object({
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "not an address or range")))
     .default([]),
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).max(1e9).default(3000),
+  DISK_RESERVE_MB: z.coerce.number().min(0).default(200),
   METRICS_TOKEN: z.string().min(16).optional(),
 
   // Files in an S3-compatible store

@@ -21,10 +21,11 @@ export function rootCause(error: unknown): Error & { code?: string } {
   return error.cause instanceof Error ? rootCause(error.cause) : error;
 }
 
-const OUT_OF_SPACE = /^(ENOSPC|53100)$/;
+const OUT_OF_SPACE = /^(ENOSPC|EDQUOT|EFBIG|53100)$/;
 // PostgreSQL's class 22: a value that a column cannot hold, such as text with a NUL in it.
 const UNSTORABLE_VALUE = /^22/;
-const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|08|57P0)/;
+const STORAGE_AWAY = /^(STORE_AWAY|ECONNREFUSED|ECONNRESET|EPIPE|08|57P0)/;
+const CONNECTION_LOST = /Connection terminated|timeout exceeded|is not queryable/;
 
 /** What the caller is told about any thrown value. */
 export function toRefusal(error: unknown): Refusal {
@@ -41,7 +42,7 @@ export function toRefusal(error: unknown): Refusal {
   if (name === "SyntaxError" && message.includes("JSON")) return refusal("INVALID_INPUT");
   if (OUT_OF_SPACE.test(code)) return refusal("STORAGE_FULL");
   if (UNSTORABLE_VALUE.test(code)) return refusal("INVALID_INPUT");
-  if (DATABASE_AWAY.test(code) || /Connection terminated|timeout exceeded/.test(message)) {
+  if (STORAGE_AWAY.test(code) || CONNECTION_LOST.test(message)) {
     return refusal("UNAVAILABLE");
   }
   return refusal("INTERNAL");

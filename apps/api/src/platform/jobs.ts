@@ -1,4 +1,5 @@
 import { SECOND } from "@car-auction/rules/time";
+import type pg from "pg";
 import PgBoss from "pg-boss";
 import { type Context, perServer, type Tx } from "./context";
 import { outsideTransaction } from "./database/transaction";
@@ -12,8 +13,8 @@ export interface Job<Data = never> {
 
 const DEFAULT_OPTIONS = { retryLimit: 12, retryDelay: 5, retryBackoff: true, expireInSeconds: 300 };
 
-const sqlRunner = (ctx: Context): PgBoss.Db => ({
-  executeSql: (text, values) => ctx.connection.query(text, values),
+const sqlRunner = ({ connection }: Pick<Context, "connection">): PgBoss.Db => ({
+  executeSql: (text, values) => connection.query(text, values),
 });
 
 const queueOf = perServer((ctx) => ({
@@ -91,4 +92,30 @@ export async function countDueJobs(ctx: Context): Promise<number> {
   );
   for (const { name } of rows) wake(ctx, name);
   return rows.length;
+}
+
+/** Unfinished jobs, as a backup keeps them. */
+export async function readWaitingJobs(connection: pg.PoolClient): Promise<PgBoss.JobInsert[]> {
+  const { rows } = await connection.query(`
+    SELECT id, name, data, start_after AS "startAfter", singleton_key AS "singletonKey",
+      retry_limit AS "retryLimit", retry_delay AS "retryDelay", retry_backoff AS "retryBackoff",
+      extract(epoch FROM expire_in)::int AS "expireInSeconds"
+    FROM pgboss.job WHERE state <= 'active'`);
+  return rows;
+}
+
+/** Creates the queues, which cannot be done in a transaction, and returns the step that fills them. */
+export async function prepareToRestoreJobs(
+  pool: pg.Pool,
+  jobs: PgBoss.JobInsert[],
+): Promise<(connection: pg.PoolClient) => Promise<unknown>> {
+  const boss = new PgBoss({
+    db: sqlRunner({ connection: pool }),
+    schedule: false,
+    supervise: false,
+  });
+  await boss.start();
+  for (const name of new Set(jobs.map((job) => job.name))) await boss.createQueue(name);
+  await boss.stop({ graceful: false });
+  return (connection) => boss.insert(jobs, { db: sqlRunner({ connection }) });
 }

@@ -14,13 +14,23 @@ import { answerErrors, answerFor, nodeSideOf } from "./answers";
 
 const MULTIPART_OVERHEAD = 64 * 1024;
 
+interface CallContext extends RequestContext {
+  /** Whatever fails before the input has been read is the caller's fault. */
+  call: { isRead: boolean };
+  answerFor(error: unknown): Refusal;
+}
+
 function limitBodyTo(maxSize: number): MiddlewareHandler {
-  return bodyLimit({
-    maxSize,
-    onError: () => {
-      throw refusal("BODY_TOO_LARGE", { limitKb: maxSize / 1024 });
-    },
-  });
+  const refuse = (): never => {
+    throw refusal("BODY_TOO_LARGE", { limitKb: maxSize / 1024 });
+  };
+  const limitUnsized = bodyLimit({ maxSize, onError: refuse });
+  return (c, next) => {
+    // `bodyLimit` opens the body, and one that is opened but not read costs the connection.
+    const size = c.req.header("content-length");
+    if (size === undefined) return limitUnsized(c, next);
+    return Number(size) > maxSize ? refuse() : next();
+  };
 }
 
 function describeApi(): Promise<object> {
@@ -37,17 +47,20 @@ function describeApi(): Promise<object> {
 
 /** Everything under `/api`. */
 export function createApiApp(ctx: Context): Hono {
-  const handler = new OpenAPIHandler<RequestContext & { answerFor(error: unknown): Refusal }>(
-    router,
-    {
-      interceptors: [
-        ({ next, context }) =>
-          next().catch((error) => {
-            throw context.answerFor(error);
-          }),
-      ],
-    },
-  );
+  const handler = new OpenAPIHandler<CallContext>(router, {
+    interceptors: [
+      ({ next, context }) =>
+        next().catch((error) => {
+          throw context.call.isRead ? context.answerFor(error) : refusal("INVALID_INPUT");
+        }),
+    ],
+    clientInterceptors: [
+      ({ next, context }) => {
+        context.call.isRead = true;
+        return next();
+      },
+    ],
+  });
   const isProxy = proxyAddress.compile(ctx.config.TRUSTED_PROXIES);
   const limitJson = limitBodyTo(LIMITS.jsonBytes);
   const limitUpload = limitBodyTo(LIMITS.pdfBytes + MULTIPART_OVERHEAD);
@@ -73,6 +86,7 @@ export function createApiApp(ctx: Context): Hono {
         headers: c.req.raw.headers,
         replyHeaders,
         clientAddress: proxyAddress(nodeSideOf(c).incoming, isProxy) ?? "",
+        call: { isRead: false },
         answerFor: (error) => answerFor(ctx, c, error),
       },
     });

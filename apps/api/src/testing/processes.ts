@@ -8,6 +8,7 @@ import type { startMailbox } from "./mailbox";
 import { clientFor } from "./server";
 
 const apiFolder = fileURLToPath(new URL("../../", import.meta.url));
+export const BUILT = ["dist/main.js"];
 const FROM_SOURCE = ["--import", "tsx", "src/cli/main.ts"];
 
 /** Runs `car-auction` as its own process, with only these settings. `entry` may name a build. */

@@ -5,11 +5,13 @@ import { pipeline } from "node:stream/promises";
 import type { HoldReason } from "@car-auction/contract/imports-staff";
 import { LIMITS } from "@car-auction/rules/limits";
 import { after, DAY } from "@car-auction/rules/time";
+import { ORPCError } from "@orpc/server";
 import { and, count, eq, max } from "drizzle-orm";
 import { announce, STAFF } from "../../platform/changes";
 import type { Context, Tx } from "../../platform/context";
 import { only } from "../../platform/database/orm";
 import { inTransaction } from "../../platform/database/transaction";
+import { requireRoom } from "../../platform/disk-space";
 import { refusal } from "../../platform/errors";
 import { FileError, type FileProblem } from "../../platform/tables-in/problem";
 import { logStaffAction } from "../audit/service";
@@ -19,6 +21,8 @@ import { type ImportRow, listings, lotImports } from "./tables";
 
 /** A full listing with less than this share of the lots now listed waits for staff. */
 const SMALLEST_SHARE = 0.7;
+/** What a lot takes in the embedded database, with its indexes and log. */
+const STORED_BYTES_PER_LOT = 2000;
 
 export type ImportOrder = Pick<ImportRow, "source" | "origin" | "full"> &
   Partial<Pick<ImportRow, "staffId" | "fileName">> & {
@@ -37,16 +41,22 @@ export function refuseIfTooLarge(bytes: number): void {
   }
 }
 
-async function* withinLimit(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
+async function* withinLimit(
+  ctx: Context,
+  chunks: AsyncIterable<Uint8Array>,
+): AsyncGenerator<Uint8Array> {
   let bytes = 0;
   try {
     for await (const chunk of chunks) {
       bytes += chunk.length;
       refuseIfTooLarge(bytes);
+      requireRoom(ctx.config, chunk.length);
       yield chunk;
     }
   } catch (error) {
-    throw error instanceof FileError ? error : new FileError("IMPORT_TRANSFER_BROKE");
+    throw error instanceof FileError || error instanceof ORPCError
+      ? error
+      : new FileError("IMPORT_TRANSFER_BROKE");
   }
 }
 
@@ -58,7 +68,7 @@ export async function receiveFile(
   const importId = randomUUID();
   const path = await receivingPath(ctx, importId);
   try {
-    await pipeline(withinLimit(open()), createWriteStream(path));
+    await pipeline(withinLimit(ctx, open()), createWriteStream(path));
   } catch (error) {
     await rm(path, { force: true });
     throw error;
@@ -132,6 +142,7 @@ export async function acceptFile(
       now,
     };
     const { lotCount, skipped, newestRowAt } = await stageInWorker(ctx, stageOrder);
+    if (!ctx.config.DATABASE_URL) requireRoom(ctx.config, lotCount * STORED_BYTES_PER_LOT);
     await saveSkipped(ctx, id, skipped);
     const contents = {
       lotCount,
@@ -167,7 +178,7 @@ export async function decideHeldImport(
     .update(lotImports)
     .set(
       decision === "confirm"
-        ? { status: "publishing" }
+        ? { status: "publishing", leaseUntil: tx.clock.now() }
         : { status: "discarded", finishedAt: tx.clock.now() },
     )
     .where(and(eq(lotImports.id, importId), eq(lotImports.status, "held")))

@@ -1,5 +1,6 @@
+import { existsSync } from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
-import { after, SECOND } from "@car-auction/rules/time";
+import { after, MINUTE, SECOND } from "@car-auction/rules/time";
 import { and, eq } from "drizzle-orm";
 import { announce, STAFF } from "../../platform/changes";
 import { type Context, perServer } from "../../platform/context";
@@ -8,10 +9,11 @@ import { refusal, toRefusal } from "../../platform/errors";
 import type { Sweep } from "../../platform/sweeps";
 import { getImport } from "./history";
 import { LEASE, PublishingPaused, publish } from "./publish";
-import { dropStagedFile } from "./storage";
+import { dropStagedFile, stagedPath } from "./storage";
 import { type ImportRow, lotImports } from "./tables";
 
 const POLL_MILLIS = 250;
+const LEFT_TO_ITS_SERVER = 15 * MINUTE;
 const PASSING_TROUBLES = ["UNAVAILABLE", "STORAGE_FULL"];
 
 /** Imports publish one at a time across all servers, oldest first. */
@@ -35,6 +37,10 @@ function claimNext(ctx: Context): Promise<ImportRow | null> {
       );
     const [next] = waiting;
     if (!next || waiting.some(isAnothers)) return null;
+    // Only the server that received a file has it. If that one stays away, another fails the import.
+    const isElsewhere = tx.config.DATABASE_URL && !existsSync(stagedPath(tx, next.id));
+    if (isElsewhere && after(next.leaseUntil ?? next.createdAt, LEFT_TO_ITS_SERVER) > now)
+      return null;
     await tx.db
       .update(lotImports)
       .set({ leaseHolder: tx.server.id, leaseUntil: after(now, LEASE) })

@@ -1,3 +1,6 @@
+import { cp, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type pg from "pg";
@@ -40,5 +43,20 @@ export async function migrateDatabase(
   } finally {
     await connection.query("SELECT pg_advisory_unlock($1)", [MIGRATION_LOCK]);
     connection.release();
+  }
+}
+
+/** Builds the schema of an earlier release. The migrator has no stop, so it gets a shorter journal. */
+export async function migrateUpTo(pool: pg.Pool, version: number): Promise<void> {
+  const folder = await mkdtemp(join(tmpdir(), "car-auction-"));
+  try {
+    await cp(paths.migrations, folder, { recursive: true });
+    const journalPath = join(folder, "meta/_journal.json");
+    const journal = JSON.parse(await readFile(journalPath, "utf8"));
+    const entries = journal.entries.filter(({ when }: { when: number }) => when <= version);
+    await writeFile(journalPath, JSON.stringify({ ...journal, entries }));
+    await migrateDatabase(pool, folder);
+  } finally {
+    await rm(folder, { recursive: true });
   }
 }

@@ -1,4 +1,6 @@
+import type pg from "pg";
 import type { Context, Tx } from "../context";
+import { requireRoomToCommit } from "../disk-space";
 import { rootCause } from "../errors";
 import { ormOn } from "./orm";
 
@@ -28,25 +30,20 @@ export async function inTransaction<Result>(
   }
 }
 
-async function runOnce<Result>(ctx: Context, work: (tx: Tx) => Promise<Result>): Promise<Result> {
-  const connection = await ctx.server.pool.connect();
-  const lastSteps: (() => Promise<unknown>)[] = [];
-  const laterSteps: (() => void)[] = [];
-  let result: Result;
+/** One transaction on the bare driver, for work that has no running server. */
+export async function withConnection<Result>(
+  pool: pg.Pool,
+  work: (connection: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const connection = await pool.connect();
   try {
     await connection.query("BEGIN");
-    result = await work({
-      ...ctx,
-      connection,
-      db: ormOn(connection),
-      beforeCommit: (step) => lastSteps.push(step),
-      afterCommit: (step) => laterSteps.push(step),
-    });
-    for (const step of lastSteps) await step();
+    const result = await work(connection);
     // PostgreSQL answers COMMIT with ROLLBACK when a failed statement's error was swallowed.
     const { command } = await connection.query("COMMIT");
     if (command !== "COMMIT") throw new Error("The transaction had already failed");
     connection.release();
+    return result;
   } catch (error) {
     await connection.query("ROLLBACK").then(
       () => connection.release(),
@@ -54,6 +51,23 @@ async function runOnce<Result>(ctx: Context, work: (tx: Tx) => Promise<Result>):
     );
     throw error;
   }
+}
+
+async function runOnce<Result>(ctx: Context, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+  requireRoomToCommit(ctx.config);
+  const lastSteps: (() => Promise<unknown>)[] = [];
+  const laterSteps: (() => void)[] = [];
+  const result = await withConnection(ctx.server.pool, async (connection) => {
+    const answer = await work({
+      ...ctx,
+      connection,
+      db: ormOn(connection),
+      beforeCommit: (step) => lastSteps.push(step),
+      afterCommit: (step) => laterSteps.push(step),
+    });
+    for (const step of lastSteps) await step();
+    return answer;
+  });
   for (const step of laterSteps) step();
   return result;
 }
