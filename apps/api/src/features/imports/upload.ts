@@ -24,9 +24,10 @@ interface Form {
 }
 
 /** Streams the form's file to disk. Its other fields may come before the file or after it. */
-async function receiveForm(ctx: Context, { headers, body }: Request): Promise<Form> {
+async function receiveForm(ctx: Context, request: Request): Promise<Form> {
+  const { headers } = request;
   const contentType = headers.get("content-type") ?? "";
-  if (!body || !/^multipart\/form-data;.*boundary=/i.test(contentType))
+  if (!/^multipart\/form-data;.*boundary=/i.test(contentType))
     throw refusal("IMPORT_NO_FILE");
   refuseIfTooLarge(Number(headers.get("content-length")) - FORM_OVERHEAD);
 
@@ -48,7 +49,7 @@ async function receiveForm(ctx: Context, { headers, body }: Request): Promise<Fo
       stream.pipe(bytes, { end: false });
     });
     // The file counts as whole only once the form's closing boundary has come.
-    pipeline(Readable.from(body), parser).then(
+    pipeline(Readable.from(request.body ?? []), parser).then(
       () => bytes.end(),
       (error) => bytes.destroy(error),
     );
