@@ -27,8 +27,7 @@ interface Form {
 async function receiveForm(ctx: Context, request: Request): Promise<Form> {
   const { headers } = request;
   const contentType = headers.get("content-type") ?? "";
-  if (!/^multipart\/form-data;.*boundary=/i.test(contentType))
-    throw refusal("IMPORT_NO_FILE");
+  if (!/^multipart\/form-data;.*boundary=/i.test(contentType)) throw refusal("IMPORT_NO_FILE");
   refuseIfTooLarge(Number(headers.get("content-length")) - FORM_OVERHEAD);
 
   const fields = new Map<string, string>();
