@@ -1,4 +1,4 @@
-import { createReadStream } from "node:fs";
+import { createReadStream, createWriteStream } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
@@ -11,10 +11,12 @@ export const FIXTURE_NOTES = "notes.json";
 
 /** Unpacks a release's data folder, and returns what its buyer saw when it was stored. */
 export async function unpackFixture(name: string, folder: string) {
+  const file = join(folder, "data.tar");
   await pipeline(
     createReadStream(join(FIXTURES, name)),
     createBrotliDecompress(),
-    extract({ cwd: folder, preserveOwner: false }),
+    createWriteStream(file),
   );
+  await extract({ file, cwd: folder, preserveOwner: false });
   return JSON.parse(await readFile(join(folder, FIXTURE_NOTES), "utf8"));
 }

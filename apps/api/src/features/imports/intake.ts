@@ -5,13 +5,12 @@ import { pipeline } from "node:stream/promises";
 import type { HoldReason } from "@car-auction/contract/imports-staff";
 import { LIMITS } from "@car-auction/rules/limits";
 import { after, DAY } from "@car-auction/rules/time";
-import { ORPCError } from "@orpc/server";
 import { and, count, eq, max } from "drizzle-orm";
 import { announce, STAFF } from "../../platform/changes";
 import type { Context, Tx } from "../../platform/context";
 import { only } from "../../platform/database/orm";
 import { inTransaction } from "../../platform/database/transaction";
-import { requireRoom } from "../../platform/disk-space";
+import { hasRoom, requireRoom } from "../../platform/disk-space";
 import { refusal } from "../../platform/errors";
 import { FileError, type FileProblem } from "../../platform/tables-in/problem";
 import { logStaffAction } from "../audit/service";
@@ -46,18 +45,19 @@ async function* withinLimit(
   chunks: AsyncIterable<Uint8Array>,
 ): AsyncGenerator<Uint8Array> {
   let bytes = 0;
+  let fits = true;
   try {
     for await (const chunk of chunks) {
       bytes += chunk.length;
       refuseIfTooLarge(bytes);
-      requireRoom(ctx.config, chunk.length);
-      yield chunk;
+      // The rest is read even so: a sender that is cut off would never see the refusal.
+      fits &&= hasRoom(ctx.config, chunk.length);
+      if (fits) yield chunk;
     }
   } catch (error) {
-    throw error instanceof FileError || error instanceof ORPCError
-      ? error
-      : new FileError("IMPORT_TRANSFER_BROKE");
+    throw error instanceof FileError ? error : new FileError("IMPORT_TRANSFER_BROKE");
   }
+  if (!fits) throw refusal("STORAGE_FULL");
 }
 
 /** Streams an arriving file to disk, or leaves nothing behind. */
