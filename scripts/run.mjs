@@ -50,7 +50,7 @@ const tasks = {
 
   test() {
     step("Lint", ["biome", "ci", "--error-on-warnings", "."]);
-    turbo("Types", "types");
+    step("Types", ["turbo", "run", "types", "--concurrency=100%", "--output-logs=errors-only"]);
     build();
     turbo("iOS and Android bundles", "build:phones");
     step("Rules and API tests", ["vitest", "run"]);

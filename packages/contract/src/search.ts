@@ -104,7 +104,7 @@ export type Search = z.infer<typeof searchSchema>;
 
 export const pageRequestSchema = filtersSchema.extend({
   sort: optional(z.enum(SORTS)),
-  page: pageQuery.shape.page,
+  page: optional(pageQuery.shape.page).transform((page) => page ?? 1),
   /** The last page's `nextCursor`, in place of `page`: it holds the order still as prices move. */
   cursor: optional(z.string().max(200)),
 });

@@ -51,7 +51,10 @@ export function useOutbox(id: string, claim: Claim | undefined): Outbox {
     lastInLine.current = lastInLine.current
       .then(async () => {
         const photos = await uploadedUrls(photoIds);
-        const sent = await api.claims.send.call({ id, clientId, text, photos });
+        const sent = await api.claims.send.call(
+          { id, clientId, text, photos },
+          { context: { idempotencyKey: [clientId, ...photos].join(" ") } },
+        );
         queryClient.setQueryData(api.claims.get.queryKey({ input: { id } }), (shown) =>
           shown?.messages.some(({ position }) => position === sent.position) === false
             ? { ...shown, messages: [...shown.messages, sent] }

@@ -52,7 +52,9 @@ describe("GET /lots", () => {
     await addLot(server.ctx, { make: "Volvo", model: "XC-60", usState: "NJ", source: "B" });
     await addLot(server.ctx, { make: "Saab", model: "9-3", usState: "TX" });
 
-    expect((await search("make=Volvo&model=xc60&yearTo=&odometerMax=&sort=&query=")).total).toBe(2);
+    expect(
+      (await search("make=Volvo&model=xc60&yearTo=&odometerMax=&sort=&query=&page=")).total,
+    ).toBe(2);
     expect((await search("make=Volvo&make=Saab")).total).toBe(3);
     expect((await buyer.api.search.lots({ make: ["Volvo", "Saab"] })).total).toBe(3);
     const { total, facets } = await search("make=volvo,SAAB&usState=tx");
