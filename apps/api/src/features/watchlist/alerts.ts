@@ -9,6 +9,7 @@ import { recheckReminders } from "./reminders";
 
 type Alert = Omit<Notice, "userId">;
 type Star = { userId: string; lotId: string };
+type Watchers = { lotId: string; userIds: string[]; targets: (number | null)[] };
 
 const saleTime = (lot: LotRow): number => lot.saleAt?.getTime() ?? 0;
 
@@ -62,28 +63,34 @@ async function alertWatchers(tx: Tx, changes: LotChange[]): Promise<void> {
   );
   if (changed.size === 0) return;
   // OFFSET 0 holds the planner to the index. Without fresh statistics it reads every star instead.
-  const { rows: watchers } = await tx.connection.query<Star & { targetPrice: number | null }>(
-    `SELECT user_id AS "userId", lot_id AS "lotId", target_price AS "targetPrice"
-     FROM unnest($1::text[]) AS changed(id),
-       LATERAL (SELECT * FROM watch_items WHERE lot_id = changed.id OFFSET 0) item`,
+  // One row a lot, because the embedded database sends rows far more slowly than it finds them.
+  const { rows } = await tx.connection.query<Watchers>(
+    `SELECT changed.id AS "lotId", stars.* FROM unnest($1::text[]) AS changed(id),
+       LATERAL (
+         SELECT json_agg(user_id) AS "userIds", json_agg(target_price) AS targets
+         FROM watch_items WHERE lot_id = changed.id HAVING count(*) > 0 OFFSET 0
+       ) stars`,
     [[...changed.keys()]],
   );
 
   const notices: Notice[] = [];
-  const rescheduled = new Set<string>();
-  for (const watcher of watchers) {
-    const change = changed.get(watcher.lotId);
+  const rescheduled: string[] = [];
+  for (const { lotId, userIds, targets } of rows) {
+    const change = changed.get(lotId);
     if (!change) continue;
     const { before, after } = change;
-    if (saleChanged(before, after) && !hasEnded(after, now)) rescheduled.add(after.id);
-    const alerts = [saleAlert(before, after, now), priceAlert(before, after, watcher.targetPrice)];
-    for (const alert of alerts) if (alert) notices.push({ ...alert, userId: watcher.userId });
+    if (saleChanged(before, after) && !hasEnded(after, now)) rescheduled.push(lotId);
+    const aboutSale = saleAlert(before, after, now);
+    for (const [at, userId] of userIds.entries()) {
+      for (const alert of [aboutSale, priceAlert(before, after, targets[at] ?? null)])
+        if (alert) notices.push({ userId, ...alert });
+    }
   }
   await notify(tx, notices);
-  await recheckReminders(tx, [...rescheduled]);
+  await recheckReminders(tx, rescheduled);
   announce(
     tx,
-    watchers.map((watcher) => watcher.userId),
+    rows.flatMap(({ userIds }) => userIds),
     "watchlist",
   );
 }

@@ -26,22 +26,23 @@ export async function readLotsAt(
 ): Promise<Map<string, Lot>> {
   const cache = cacheOf(ctx);
   const lotsById = new Map<string, Lot>();
-  const staleIds: string[] = [];
+  const stale = new Map<string, string>();
   for (const [id, version] of versions) {
     const cached = cache.get(id);
     if (cached?.version === version) lotsById.set(id, cached.lot);
-    else staleIds.push(id);
+    else stale.set(id, version);
   }
-  if (staleIds.length === 0) return lotsById;
+  if (stale.size === 0) return lotsById;
 
   // Through the driver: for 1,000 lots, the ORM's row mapping takes longer than the query.
-  const { rows } = await ctx.connection.query<LotRow & { version: string }>(
-    `SELECT xmin::text AS version, ${LOT_COLUMNS} FROM lots WHERE id = any($1)`,
-    [staleIds],
+  const { rows } = await ctx.connection.query<LotRow>(
+    `SELECT ${LOT_COLUMNS} FROM lots WHERE id = any($1)`,
+    [[...stale.keys()]],
   );
-  for (const { version, ...row } of rows) {
+  // A lot that changed again meanwhile is kept under its older version, and so is read once more.
+  for (const row of rows) {
     const lot = toLot(row);
-    cache.set(lot.id, { version, lot });
+    cache.set(lot.id, { version: stale.get(lot.id) ?? "", lot });
     lotsById.set(lot.id, lot);
   }
   return lotsById;
