@@ -60,6 +60,8 @@ export function ResultList({
   const list = useRef<FlashListRef<FoundLot>>(null);
   const [isFarDown, setIsFarDown] = useState(false);
   const [isPulling, setIsPulling] = useState(false);
+  // The lots in sight are drawn first, and those below them afterwards.
+  const [drawDistance, setDrawDistance] = useState(0);
   const layout = usePreferences((preferences) => preferences.layout);
   const lots = useMemo(() => itemsOf(results.data), [results.data]);
   const Item = layout === "cards" ? LotCard : CompactLot;
@@ -98,7 +100,8 @@ export function ResultList({
           </View>
         )}
         contentContainerStyle={columns === 1 ? undefined : { paddingHorizontal: 8 }}
-        drawDistance={800}
+        drawDistance={drawDistance}
+        onLoad={() => setTimeout(() => setDrawDistance(800))}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={isPulling}
