@@ -1,4 +1,5 @@
 import type { Config } from "tailwindcss";
+import defaults from "tailwindcss/defaultTheme";
 import plugin from "tailwindcss/plugin";
 import { PALETTES, type Palette } from "./tokens";
 
@@ -6,6 +7,15 @@ const channels = (hex: string): string =>
   [1, 3, 5].map((at) => Number.parseInt(hex.slice(at, at + 2), 16)).join(" ");
 const variables = (palette: Palette): Record<string, string> =>
   Object.fromEntries(Object.entries(palette).map(([token, hex]) => [`--${token}`, channels(hex)]));
+
+/** Only text grows with a browser's text size, as on phones: larger gaps would take its room. */
+const inPixels = (scale: Record<string, string>): Record<string, string> =>
+  Object.fromEntries(
+    Object.entries(scale).map(([name, size]) => [
+      name,
+      size.endsWith("rem") ? `${Number.parseFloat(size) * 16}px` : size,
+    ]),
+  );
 
 export default {
   // Both apps list the same files, because NativeWind writes their styles to one shared place.
@@ -23,6 +33,8 @@ export default {
         Object.keys(PALETTES.light).map((token) => [token, `rgb(var(--${token}) / <alpha-value>)`]),
       ),
     },
+    spacing: inPixels(defaults.spacing),
+    borderRadius: inPixels(defaults.borderRadius),
     extend: {
       fontFamily: {
         regular: ["FiraGO-Regular", "system-ui", "sans-serif"],

@@ -81,7 +81,7 @@ export function Field({
           textAlignVertical={input.multiline ? "top" : "center"}
           {...input}
           className={cn(
-            "min-h-[48px] min-w-0 flex-1 py-3 font-regular text-base text-ink web:outline-none",
+            "min-h-[48px] w-0 min-w-0 flex-1 py-3 font-regular text-base text-ink bare-input",
             input.multiline && "min-h-[112px]",
             inputClassName,
           )}

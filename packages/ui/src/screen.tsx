@@ -1,7 +1,13 @@
 import { useT } from "@car-auction/client";
 import { router } from "expo-router";
 import { createContext, type ReactElement, type ReactNode, useContext, useState } from "react";
-import { Platform, RefreshControl, type RefreshControlProps, View } from "react-native";
+import {
+  Platform,
+  RefreshControl,
+  type RefreshControlProps,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./button";
 import { cn } from "./class-names";
@@ -26,6 +32,7 @@ export interface HeaderProps {
 
 export function ScreenHeader({ title, subtitle, back, actions }: HeaderProps): ReactNode {
   const t = useT();
+  const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 pt-3">
       {back ? (
@@ -36,13 +43,18 @@ export function ScreenHeader({ title, subtitle, back, actions }: HeaderProps): R
           onPress={() => (router.canGoBack() ? router.back() : router.replace(back))}
         />
       ) : null}
-      <View className="min-w-[8rem] flex-1">
-        <Text variant="title" className={back && "text-xl leading-7"} maxFontSizeMultiplier={2}>
+      {/* Takes a line of its own before a word would break. */}
+      <View className="shrink grow web:min-w-min" style={{ flexBasis: 128 * fontScale }}>
+        <Text
+          variant="title"
+          className={back && "text-xl leading-7"}
+          maxFontSizeMultiplier={back ? 1.6 : undefined}
+        >
           {title}
         </Text>
         {subtitle ? <Text variant="muted">{subtitle}</Text> : null}
       </View>
-      {actions ? <View className="flex-row gap-2">{actions}</View> : null}
+      {actions ? <View className="ml-auto flex-row gap-2">{actions}</View> : null}
     </View>
   );
 }

@@ -51,7 +51,7 @@ export function Sheet({ open, title, onClose, footer, children }: SheetProps): R
                 style={{ paddingBottom: bottom + 16 }}
               >
                 <View className="flex-row items-center gap-2 pl-5 pr-3 pt-3">
-                  <Text variant="heading" className="flex-1" maxFontSizeMultiplier={1.6}>
+                  <Text variant="heading" className="flex-1" maxFontSizeMultiplier={1.3}>
                     {title}
                   </Text>
                   <IconButton

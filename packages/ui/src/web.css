@@ -11,6 +11,41 @@ html.dark {
   outline-offset: 2px;
 }
 
+/* A field draws the ring around its whole box. */
+.bare-input:focus-visible {
+  outline: none;
+}
+
+/* `maxFontSizeMultiplier`, which react-native-web ignores. */
+body .capped {
+  font-size: calc(var(--size, 1) * min(1rem, var(--cap) * 16px));
+  line-height: 1.45;
+}
+
+.capped.text-xs {
+  --size: 0.75;
+}
+
+.capped.text-sm {
+  --size: 0.875;
+}
+
+.capped.text-lg {
+  --size: 1.125;
+}
+
+.capped.text-xl {
+  --size: 1.25;
+}
+
+.capped.text-2xl {
+  --size: 1.5;
+}
+
+.capped.text-3xl {
+  --size: 1.875;
+}
+
 @media (prefers-reduced-motion: no-preference) {
   .rise {
     animation: rise 200ms ease-out;

@@ -11,6 +11,7 @@ import {
   useColors,
 } from "@car-auction/ui";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
 import { Tabs } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -79,6 +80,11 @@ function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   );
 }
 
+/** A browser keeps the other tabs in the page, where a keyboard could still reach them. */
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  return <View className={useIsFocused() ? "flex-1" : "flex-1 web:invisible"}>{children}</View>;
+}
+
 export function MainTabs(): ReactNode {
   const { page } = useColors();
   return (
@@ -87,11 +93,7 @@ export function MainTabs(): ReactNode {
         detachInactiveScreens
         tabBar={(props) => <FloatingTabBar {...props} />}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: page } }}
-        screenLayout={({ navigation, children }) => (
-          <View className={navigation.isFocused() ? "flex-1" : "flex-1 web:invisible"}>
-            {children}
-          </View>
-        )}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       >
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name} />
