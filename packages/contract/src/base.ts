@@ -2,6 +2,9 @@ import { LIMITS, PAGE_SIZE } from "@car-auction/rules/limits";
 import { oc } from "@orpc/contract";
 import { z } from "zod";
 
+// The pages' content policy forbids eval, and the minifier drops zod's own test for that.
+if (typeof document !== "undefined") z.config({ jitless: true });
+
 export const STAFF_ROLES = ["operator", "finance", "admin"] as const;
 export type StaffRole = (typeof STAFF_ROLES)[number];
 

@@ -86,8 +86,13 @@ export async function crashCluster(buyers: number, seconds: number, entry?: stri
       Promise.all([killRepeatedly().catch(noteFault), crashOnce.catch(noteFault)]),
     );
     for (const url of crowd.urls) {
-      const reply = await fetch(`${url}/api/ready`).catch(noteFault);
-      if (!reply?.ok) crowd.faults.push(`${url} is not ready again`);
+      const isReady = () =>
+        fetch(`${url}/api/ready`).then(
+          ({ ok }) => ok,
+          () => false,
+        );
+      for (let waits = 0; waits < 20 && !(await isReady()); waits++) await sleep(500);
+      if (!(await isReady())) crowd.faults.push(`${url} is not ready 10 s after the last crash`);
     }
     await Promise.all([steady.stop(), victim.stop()]);
   }).finally(postgres.stop);
