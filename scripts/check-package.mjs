@@ -31,12 +31,12 @@ async function checkPages(origin) {
     const page = await fetch(`${origin}${base}/some/screen`);
     assert.equal(page.headers.get("cache-control"), "no-cache");
     assert.match(page.headers.get("content-security-policy"), /default-src 'self'/);
-    const [, path] = /src="([^"]+entry[^"]+)"/.exec(await page.text());
+    const [, path] = /<script src="([^"]+)"/.exec(await page.text());
     const script = await fetch(origin + path, { headers: { "accept-encoding": "br" } });
     assert.equal(script.headers.get("content-encoding"), "br");
     assert.match(script.headers.get("cache-control"), /immutable/);
     await script.text();
-    assert.equal((await fetch(origin + path.replace("entry", "gone"))).status, 404);
+    assert.equal((await fetch(origin + path.replace(".js", "-gone.js"))).status, 404);
   }
 }
 

@@ -4,8 +4,8 @@ const NAMES = [
   // Buyers know these two US documents by their American names.
   ...["Salvage", "Bill of Sale"],
 ];
-/** Anything with a digit (a VIN, `UTC+4`), up to three capitals (`USD`, `TX`), addresses and zones. */
-const CODE = /\S+@\S+|Asia\/\w+|https?:\S+|[\w-]*\d[\w-]*|\b[A-Z]{1,3}\b/g;
+/** Anything with a digit (a VIN, `UTC+4`), up to three capitals (`USD`, `TX`), and addresses. */
+const CODE = /\S+@\S+|https?:\S+|[\w-]*\d[\w-]*|\b[A-Z]{1,3}\b/g;
 
 /** The texts that still have Latin letters once names, codes and `quoted` texts are taken out. */
 export function findEnglish(texts: string[], quoted: string[] = []): string[] {

@@ -22,6 +22,7 @@ jest.mock("expo/src/environment/ExpoGo", () => ({
   isRunningInExpoGo: () => false,
   getExpoGoProjectConfig: () => null,
 }));
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("burnt", () => ({ toast: jest.fn() }));
 jest.mock("expo/fetch", () => ({ fetch: (url, init) => globalThis.fetch(url, init) }));
 jest.mock("expo-secure-store", () => {

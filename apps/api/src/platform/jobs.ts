@@ -1,8 +1,10 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND } from "@car-auction/rules/time";
 import type pg from "pg";
 import PgBoss from "pg-boss";
 import { type Context, perServer, type Tx } from "./context";
 import { outsideTransaction } from "./database/transaction";
+import { toRefusal } from "./errors";
 
 /** Durable work that retries with backoff. It can run twice, so it must be safe to repeat. */
 export interface Job<Data = never> {
@@ -17,9 +19,23 @@ const sqlRunner = ({ connection }: Pick<Context, "connection">): PgBoss.Db => ({
   executeSql: (text, values) => connection.query(text, values),
 });
 
+/** Waits out a database outage: pg-boss does not await a job's closing write, so its error would end the process. */
+const patientSqlRunner = (ctx: Context): PgBoss.Db => ({
+  async executeSql(text, values) {
+    for (;;) {
+      try {
+        return await ctx.connection.query(text, values);
+      } catch (error) {
+        if (ctx.server.stopping.aborted || toRefusal(error).code !== "UNAVAILABLE") throw error;
+        await sleep(SECOND);
+      }
+    }
+  },
+});
+
 const queueOf = perServer((ctx) => ({
   boss: new PgBoss({
-    db: sqlRunner(outsideTransaction(ctx)),
+    db: patientSqlRunner(outsideTransaction(ctx)),
     schedule: false,
     maintenanceIntervalSeconds: 30,
   }),

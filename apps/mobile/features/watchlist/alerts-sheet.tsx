@@ -16,7 +16,7 @@ import { api } from "@/lib/api";
 import { useWatchSettings } from "./queries";
 
 function LeadTime(): ReactNode {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const online = useOnline();
   const queryClient = useQueryClient();
   const settings = useWatchSettings();
@@ -32,7 +32,7 @@ function LeadTime(): ReactNode {
   }));
   return (
     <Loaded query={settings}>
-      {({ leadMinutes, timeZone }) => (
+      {({ leadMinutes }) => (
         <View className="gap-1">
           <Text variant="label">{t("watchlist.alerts.lead")}</Text>
           <Segments
@@ -41,7 +41,9 @@ function LeadTime(): ReactNode {
             value={change.isPending ? change.variables.leadMinutes : leadMinutes}
             onChange={(chosen) => online && change.mutate({ leadMinutes: chosen })}
           />
-          <Text variant="muted">{t("watchlist.alerts.night", { ...NIGHT, zone: timeZone })}</Text>
+          <Text variant="muted">
+            {t("watchlist.alerts.night", { ...NIGHT, zone: format.zone(Date.now()) })}
+          </Text>
           <ActionError action={change} />
         </View>
       )}
@@ -50,7 +52,7 @@ function LeadTime(): ReactNode {
 }
 
 export function AlertsSheet({ onClose }: { onClose(): void }): ReactNode {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   return (
     <Sheet open title={t("watchlist.alerts.title")} onClose={onClose} footer={<OfflineNotice />}>
       <LeadTime />
