@@ -52,7 +52,7 @@ function LeadTime(): ReactNode {
 }
 
 export function AlertsSheet({ onClose }: { onClose(): void }): ReactNode {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
   return (
     <Sheet open title={t("watchlist.alerts.title")} onClose={onClose} footer={<OfflineNotice />}>
       <LeadTime />
